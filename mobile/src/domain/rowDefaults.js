@@ -1,0 +1,31 @@
+/** The editable fields of each synced collection, with their values in a new row. */
+export const ROW_DEFAULTS = {
+  units: { name: "", address: null, problemNotes: "", archived: false },
+  contractors: { name: "", trade: null, phone: null, email: null, notes: null },
+  reminders: {
+    unitId: null,
+    title: "",
+    template: "custom",
+    intervalCount: 1,
+    intervalUnit: "month",
+    nextDue: null,
+    notifyHour: 9,
+    active: true,
+    lastDoneAt: null,
+  },
+  records: {
+    unitId: null,
+    title: "",
+    date: null,
+    category: "other",
+    costCents: 0,
+    contractorId: null,
+    status: "done",
+    notes: null,
+    taxDeductible: true,
+    reminderId: null,
+    expenseType: "repair",
+    isRefund: false,
+    importKey: null,
+  },
+};

@@ -1,0 +1,25 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const SURROGATE_PAIR_OR_UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
+
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
+
+export function truncateCodePoints(text, maxLength) {
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join("");
+}
+
+/** Removes NUL and lone surrogates, which PostgreSQL cannot store, and trims the result. */
+export function sanitizeText(text) {
+  return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, "$1").trim();
+}
+
+/** Returns a comparison key that ignores case, accents and repeated whitespace. */
+export function foldText(text) {
+  return text
+    .normalize("NFD")
+    .replace(COMBINING_MARKS, "")
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .trim();
+}
