@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { escapeCsvText, unescapeCsvText } from "../../src/domain/csvFormat";
 
 test.each(["=1+1", "+1 555 0100", "-2+3", "@SUM(A1)", "\t=1", " =1"])(

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { EXPENSE_TYPES } from "../../src/domain/recordOptions";
 import { ROW_DEFAULTS } from "../../src/domain/rowDefaults";
 import { summarizeTax } from "../../src/domain/taxSummary";

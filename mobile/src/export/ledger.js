@@ -1,0 +1,74 @@
+import { groupBy, partition } from "es-toolkit";
+import { compareByName, compareRecordsNewestFirst } from "../domain/ordering";
+import { isReceipt } from "../domain/taxSummary";
+import { foldText } from "../domain/text";
+
+function getPropertyKey(unit) {
+  const addressKey = foldText((unit.address ?? "").replace(/[.,]/g, " "));
+  return addressKey ? `address:${addressKey}` : `unit:${unit.id}`;
+}
+
+/** Units that share an address form one property. A unit with no address is its own property. */
+function listProperties(units) {
+  return Object.values(groupBy([...units].sort(compareByName), getPropertyKey))
+    .map((group) => ({ name: group[0].address || group[0].name, units: group }))
+    .sort(compareByName);
+}
+
+/**
+ * Joins `records` to their related rows and numbers them by property, unit and date. Every format
+ * is built from this list, so a record has the same number in the PDF, the CSV and the ZIP.
+ *
+ * @returns {{number: number, record: object, property: object, unit: object,
+ *   contractor: object | null, receipts: object[], photos: object[]}[]}
+ */
+export function createLedger({ records, units, contractors, attachmentsByRecord }) {
+  const recordsByUnit = groupBy(records, (record) => record.unitId);
+  const ledger = [];
+
+  for (const property of listProperties(Object.keys(recordsByUnit).map((id) => units.get(id)))) {
+    for (const unit of property.units) {
+      for (const record of recordsByUnit[unit.id].sort(compareRecordsOldestFirst)) {
+        const [receipts, photos] = partition(attachmentsByRecord.get(record.id) ?? [], isReceipt);
+        const contractor = contractors.get(record.contractorId) ?? null;
+        ledger.push({
+          number: ledger.length + 1,
+          record,
+          property,
+          unit,
+          contractor,
+          receipts,
+          photos,
+        });
+      }
+    }
+  }
+  return ledger;
+}
+
+function compareRecordsOldestFirst(first, second) {
+  return compareRecordsNewestFirst(second, first);
+}
+
+/** Returns `[key, entries]` pairs in order of first appearance. A key may be an object. */
+export function groupEntries(ledger, getKey) {
+  const groups = new Map();
+  for (const entry of ledger) {
+    const key = getKey(entry);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(entry);
+  }
+  return [...groups];
+}
+
+/** Returns the attachments of `entry`, receipts first. */
+export function getEntryAttachments(entry) {
+  return [...entry.receipts, ...entry.photos];
+}
+
+/** Returns one `{entry, attachment}` for each attachment that `selectAttachments(entry)` returns. */
+export function listEntryFiles(ledger, selectAttachments = getEntryAttachments) {
+  return ledger.flatMap((entry) =>
+    selectAttachments(entry).map((attachment) => ({ entry, attachment })),
+  );
+}
