@@ -16,3 +16,7 @@ export function compareRecordsNewestFirst(first, second) {
     compareIsoDates(second.date, first.date) || compareIsoDates(second.createdAt, first.createdAt)
   );
 }
+
+export function sortRecordsNewestFirst(records) {
+  return [...records].sort(compareRecordsNewestFirst);
+}

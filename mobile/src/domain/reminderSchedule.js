@@ -13,3 +13,7 @@ export function getDueState(reminder, today) {
   if (reminder.nextDue === today) return "today";
   return reminder.nextDue < today ? "overdue" : "upcoming";
 }
+
+export function countDueReminders(reminders, today) {
+  return reminders.filter((reminder) => reminder.active && reminder.nextDue <= today).length;
+}

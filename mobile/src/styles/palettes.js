@@ -5,7 +5,8 @@ const sharedColors = {
   onBrandSecondary: "#F3E8FF",
   onBrandSurface: "rgba(31, 22, 51, 0.32)",
   illustrationHighlight: "#EC4899",
-  illustrationSoft: "#C4B5FD",
+  brandSoft: "#C4B5FD",
+  floatingShadow: "rgba(91, 33, 182, 0.35)",
   mediaBackground: "#000000",
 };
 
@@ -26,6 +27,7 @@ export const lightPalette = {
   warningSurface: "#FFF7ED",
   successForeground: "#15803D",
   successSurface: "#F0FDF4",
+  toastSurface: "#1F1633",
   backdrop: "rgba(31, 22, 51, 0.45)",
   shadow: "rgba(91, 33, 182, 0.08)",
 };
@@ -47,20 +49,17 @@ export const darkPalette = {
   warningSurface: "#451A03",
   successForeground: "#4ADE80",
   successSurface: "#052E16",
+  toastSurface: "#3B3258",
   backdrop: "rgba(0, 0, 0, 0.65)",
   shadow: "rgba(0, 0, 0, 0.25)",
 };
 
-/** @param {"brand" | "error" | "warning" | "success" | "neutral" | "onBrand"} tone */
-export function getToneColors(palette, tone) {
-  switch (tone) {
-    case "brand":
-      return { foreground: palette.brandForeground, background: palette.brandTint };
-    case "neutral":
-      return { foreground: palette.textSecondary, background: palette.brandTint };
-    case "onBrand":
-      return { foreground: palette.onBrand, background: palette.onBrandSurface };
-    default:
-      return { foreground: palette[`${tone}Foreground`], background: palette[`${tone}Surface`] };
-  }
-}
+/** The pairs of palette keys that tinted components select with their `tone` prop. */
+export const TONES = {
+  brand: { foreground: "brandForeground", background: "brandTint" },
+  neutral: { foreground: "textSecondary", background: "brandTint" },
+  onBrand: { foreground: "onBrand", background: "onBrandSurface" },
+  error: { foreground: "errorForeground", background: "errorSurface" },
+  warning: { foreground: "warningForeground", background: "warningSurface" },
+  success: { foreground: "successForeground", background: "successSurface" },
+};

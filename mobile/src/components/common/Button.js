@@ -1,0 +1,71 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { usePalette, useStyles } from "../../context/PaletteContext";
+import { radius, sizes } from "../../styles/tokens";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+const CONTENT_COLORS = {
+  primary: "onBrand",
+  secondary: "brandForeground",
+  outline: "textPrimary",
+  danger: "errorForeground",
+  text: "brandForeground",
+};
+
+/** `variant` is a key of CONTENT_COLORS. */
+export default function Button({
+  label,
+  icon,
+  variant = "primary",
+  isCompact = false,
+  isBusy = false,
+  disabled = false,
+  style,
+  ...touchableProps
+}) {
+  const styles = useStyles(createStyles);
+  const palette = usePalette();
+  const color = CONTENT_COLORS[variant];
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      {...touchableProps}
+    >
+      {isBusy && <ActivityIndicator color={palette[color]} aria-hidden />}
+      {icon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 22} color={color} />}
+      <AppText variant={isCompact ? "label" : "button"} color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    button: {
+      minHeight: sizes.control,
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: 8,
+      paddingHorizontal: 20,
+      paddingVertical: 8,
+      borderRadius: radius.button,
+    },
+    compact: {
+      minHeight: sizes.touchTarget,
+      gap: 6,
+      paddingHorizontal: 14,
+      borderRadius: radius.tile,
+    },
+    label: { flexShrink: 1, textAlign: "center" },
+    primary: { backgroundColor: palette.brandFill },
+    secondary: { backgroundColor: palette.brandTint },
+    outline: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.divider },
+    danger: { backgroundColor: palette.errorSurface },
+  });

@@ -1,0 +1,19 @@
+import { useEffect } from "react";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+const DURATION_MS = 180;
+
+/** Fades in on mount from `offsetY` below. withTiming honours the reduced-motion setting. */
+export default function FadeIn({ offsetY = 0, style, ...viewProps }) {
+  const progress = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * offsetY }],
+  }));
+
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: DURATION_MS }));
+  }, [progress]);
+
+  return <Animated.View style={[style, animatedStyle]} {...viewProps} />;
+}

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { useAppStore } from "../../context/StoreContext";
+import { useFormat } from "../../context/useFormat";
+import { t } from "../../locales/i18n";
+import DatePickerOverlay from "./DatePickerOverlay";
+import FieldFrame from "./FieldFrame";
+import PickerBox from "./PickerBox";
+
+/** A form's field for a calendar date. */
+export default function DateField({ control, name, label }) {
+  const { field, fieldState } = useController({ control, name });
+  const { formatFullDate } = useFormat();
+  const today = useAppStore((state) => state.today);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <FieldFrame label={label} error={fieldState.error?.message}>
+      <PickerBox
+        label={label}
+        icon="calendar-outline"
+        valueText={field.value === today ? t("common.today") : formatFullDate(field.value)}
+        isInvalid={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DatePickerOverlay
+          title={label}
+          value={field.value}
+          onChange={field.onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,7 @@
+import SignIn from "../../screens/account/SignIn";
+
+export const signedOutScreens = { SignIn };
+
+export const screens = {};
+
+export const formScreens = {};
