@@ -1,0 +1,9 @@
+import { assertNoContent, readJson } from "./httpClient";
+
+export async function putRow(httpClient, collection, body) {
+  return readJson(await httpClient.put(`/${collection}/${body.id}`, body), "id");
+}
+
+export async function deleteRemoteRow(httpClient, collection, id) {
+  assertNoContent(await httpClient.delete(`/${collection}/${id}`));
+}

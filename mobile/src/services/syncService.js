@@ -1,0 +1,17 @@
+import { readJson } from "./httpClient";
+
+const BULK_TIMEOUT_MS = 60_000;
+
+export async function getChanges(httpClient, cursor) {
+  const config = { params: { since: cursor }, timeout: BULK_TIMEOUT_MS };
+  return readJson(await httpClient.get("/sync", config), "cursor");
+}
+
+export async function postRows(httpClient, bodiesByCollection) {
+  const config = { timeout: BULK_TIMEOUT_MS };
+  return readJson(await httpClient.post("/sync", bodiesByCollection, config), "records");
+}
+
+export function getUpdatesUrl(httpClient) {
+  return httpClient.getUri({ url: "/updates" }).replace(/^http/, "ws");
+}
