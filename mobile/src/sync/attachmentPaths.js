@@ -1,0 +1,27 @@
+// Paths are relative to the document directory, whose absolute path changes when iOS updates the app.
+export const PDF_CONTENT_TYPE = "application/pdf";
+
+export function getOriginalsDirectory(namespace) {
+  return `${namespace}/originals`;
+}
+
+export function getThumbnailsDirectory(namespace) {
+  return `${namespace}/thumbnails`;
+}
+
+export function getStoredFileName({ id, contentType }) {
+  return `${id}.${contentType === PDF_CONTENT_TYPE ? "pdf" : "jpg"}`;
+}
+
+/** The full-size file has this path whether it was added on this phone or downloaded. */
+export function getOriginalPath(namespace, attachment) {
+  return `${getOriginalsDirectory(namespace)}/${getStoredFileName(attachment)}`;
+}
+
+export function getThumbnailPath(namespace, attachment) {
+  return `${getThumbnailsDirectory(namespace)}/${attachment.id}.jpg`;
+}
+
+export function getAttachmentId(path) {
+  return path.slice(path.lastIndexOf("/") + 1, path.lastIndexOf("."));
+}
