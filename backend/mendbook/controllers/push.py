@@ -1,0 +1,58 @@
+"""A batch of PUT bodies, in which each row succeeds or fails alone."""
+
+from typing import Any
+from uuid import UUID
+
+from pydantic import ValidationError
+
+from mendbook.controllers.row_writes import write_rows
+from mendbook.database.collections import Row
+from mendbook.database.connections import Database
+from mendbook.errors import ApiError, LimitExceededError, ValidationFailedError
+from mendbook.limits import MAX_BATCH_ROW_COUNT, MAX_TEXT_LENGTH
+from mendbook.schemas.rows import ContractorInput, RecordInput, ReminderInput, RowInput, UnitInput
+from mendbook.schemas.sync import PushRequest, RowError
+
+# Parents precede their children.
+SCHEMAS: list[type[RowInput]] = [UnitInput, ContractorInput, ReminderInput, RecordInput]
+
+
+async def push_rows(database: Database, owner_id: UUID, batch: PushRequest) -> dict[str, list[Row]]:
+    """Return the stored rows by collection, and the rejected ones under `errors`."""
+    row_count = sum(len(getattr(batch, schema.collection)) for schema in SCHEMAS)
+    if row_count > MAX_BATCH_ROW_COUNT:
+        raise LimitExceededError(f"row_count={row_count} exceeds {MAX_BATCH_ROW_COUNT}")
+
+    row_inputs: list[RowInput] = []
+    errors: list[RowError] = []
+    for schema in SCHEMAS:
+        for body in getattr(batch, schema.collection):
+            try:
+                row_inputs.append(validate_row(schema, body))
+            except ValidationFailedError as error:
+                errors.append(RowError(id=get_raw_id(body), code=error.code, message=str(error)))
+
+    stored_rows: dict[str, list[Row]] = {schema.collection: [] for schema in SCHEMAS}
+    outcomes = await write_rows(database, owner_id, row_inputs)
+    for row_input, outcome in zip(row_inputs, outcomes, strict=True):
+        if isinstance(outcome, ApiError):
+            errors.append(RowError(id=str(row_input.id), code=outcome.code, message=str(outcome)))
+        else:
+            stored_rows[row_input.collection].append(outcome)
+    return {**stored_rows, "errors": [error.model_dump() for error in errors]}
+
+
+def validate_row(schema: type[RowInput], body: Any) -> RowInput:
+    if not isinstance(body, dict) or body.get("id") is None:
+        raise ValidationFailedError({"id": "Field required"})
+    try:
+        return schema.model_validate(body)
+    except ValidationError as error:
+        fields = {str(item["loc"][0]): item["msg"] for item in error.errors()}
+        raise ValidationFailedError(fields) from None
+
+
+def get_raw_id(body: Any) -> str | None:
+    """Return the id of an invalid row, if it is text that a response can contain."""
+    row_id = body.get("id") if isinstance(body, dict) else None
+    return row_id[:MAX_TEXT_LENGTH] if isinstance(row_id, str) and row_id.isprintable() else None

@@ -1,0 +1,99 @@
+"""Merges and stores rows. One PUT and a full batch take the same few statements."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from mendbook.controllers.field_merge import merge_row
+from mendbook.controllers.references import get_referenced_ids, resolve_references
+from mendbook.database.collections import Row, is_tombstone
+from mendbook.database.connections import Database
+from mendbook.database.revisions import reserve_revisions
+from mendbook.database.row_store import RowIndex, count_rows, load_rows, store_rows
+from mendbook.errors import ApiError, LimitExceededError, ValidationFailedError
+from mendbook.limits import MAX_ROW_COUNTS
+from mendbook.schemas.rows import RowInput
+
+
+@dataclass
+class WriteBatch:
+    """Applies rows in memory, so that each one sees the rows before it."""
+
+    known_rows: RowIndex
+    row_counts: dict[str, int]
+    changed_rows: RowIndex = field(default_factory=lambda: defaultdict(dict))
+
+    def apply_row(self, schema: type[RowInput], incoming: Row) -> Row:
+        collection = schema.collection
+        stored = self.known_rows[collection].get(incoming["id"])
+        if stored and is_tombstone(stored):
+            return stored
+        merged = merge_row(stored, incoming, schema.get_editable_fields())
+        resolve_references(collection, merged, self.known_rows)
+        if stored is None and collection in self.row_counts:
+            self._count_new_row(collection)
+        if merged != stored:
+            self.known_rows[collection][merged["id"]] = merged
+            self.changed_rows[collection][merged["id"]] = merged
+        return merged
+
+    def _count_new_row(self, collection: str) -> None:
+        max_row_count = MAX_ROW_COUNTS[collection]
+        if self.row_counts[collection] >= max_row_count:
+            raise LimitExceededError(f"An account holds at most {max_row_count} {collection}")
+        self.row_counts[collection] += 1
+
+
+async def put_row(database: Database, owner_id: UUID, row_id: UUID, row_input: RowInput) -> Row:
+    if row_input.id not in (None, row_id):
+        raise ValidationFailedError({"id": f"{row_input.id} differs from {row_id} in the path"})
+    [outcome] = await write_rows(database, owner_id, [row_input.model_copy(update={"id": row_id})])
+    if isinstance(outcome, ApiError):
+        raise outcome
+    return outcome
+
+
+async def write_rows(
+    database: Database, owner_id: UUID, row_inputs: Sequence[RowInput]
+) -> list[Row | ApiError]:
+    """Return the stored row or the error of each input. Parents must precede their children."""
+    incoming_rows = [(type(item), item.model_dump(mode="json")) for item in row_inputs]
+    ids: set[str] = set()
+    for schema, row in incoming_rows:
+        ids.update([row["id"]], get_referenced_ids(schema.collection, row))
+    collections = {row_input.collection for row_input in row_inputs}
+
+    async with database.begin() as connection:
+        revisions = await reserve_revisions(connection, owner_id, len(row_inputs))
+        batch = WriteBatch(
+            await load_rows(connection, owner_id, ids),
+            await count_rows_near_limit(connection, owner_id, collections, revisions.stop - 1),
+        )
+        outcomes: list[Row | ApiError] = []
+        for schema, row in incoming_rows:
+            try:
+                outcomes.append(batch.apply_row(schema, row))
+            except ApiError as error:
+                outcomes.append(error)
+
+        unused_revisions = iter(revisions)
+        for collection, rows in batch.changed_rows.items():
+            await store_rows(connection, owner_id, collection, rows.values(), unused_revisions)
+        if not batch.changed_rows:
+            # Cancels the signal, which would make a client resend its rejected rows in a loop.
+            await connection.rollback()
+    return outcomes
+
+
+async def count_rows_near_limit(
+    connection: AsyncConnection, owner_id: UUID, collections: set[str], last_revision: int
+) -> dict[str, int]:
+    # Every row takes a revision, so no collection has more than last_revision rows.
+    return {
+        collection: await count_rows(connection, owner_id, collection)
+        for collection, max_row_count in MAX_ROW_COUNTS.items()
+        if collection in collections and last_revision > max_row_count
+    }

@@ -1,0 +1,55 @@
+from contextlib import AbstractAsyncContextManager
+
+import asyncpg
+from sqlalchemy import exc
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+
+from mendbook.errors import DatabaseUnavailableError
+
+POOL_SIZE = 12
+POOL_TIMEOUT_SECONDS = 15
+CONNECT_TIMEOUT_SECONDS = 10
+
+
+class Database:
+    """The connection pool of one process."""
+
+    def __init__(self, url: str) -> None:
+        self._url = url
+        self._engine = create_async_engine(
+            "postgresql+asyncpg://",
+            async_creator=self.open_driver_connection,
+            pool_size=POOL_SIZE,
+            max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
+            pool_use_lifo=True,
+            hide_parameters=True,
+        )
+        self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
+
+    def begin(self) -> AbstractAsyncContextManager[AsyncConnection]:
+        """Open a transaction that commits unless the block raises."""
+        return self._engine.begin()
+
+    def connect(self) -> AsyncConnection:
+        """Open an autocommit connection, which saves a lone statement two round trips."""
+        return self._autocommit_engine.connect()
+
+    async def close(self) -> None:
+        """Close the pooled connections. Later use opens new ones."""
+        await self._engine.dispose()
+
+    async def open_driver_connection(self) -> asyncpg.Connection:
+        """Open a connection outside the pool."""
+        # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
+        try:
+            return await asyncpg.connect(self._url, timeout=CONNECT_TIMEOUT_SECONDS)
+        except (OSError, asyncpg.PostgresError) as error:
+            raise DatabaseUnavailableError from error
+
+
+def is_connection_failure(error: Exception) -> bool:
+    """Return whether `error` means a lost connection or an exhausted pool."""
+    if isinstance(error, exc.DBAPIError):
+        return error.connection_invalidated
+    return isinstance(error, exc.TimeoutError | DatabaseUnavailableError)
