@@ -1,0 +1,29 @@
+import { registerRootComponent } from "expo";
+import App from "../App";
+import { getAppStore } from "../src/store/createAppStore";
+import PhoneFrame from "./components/PhoneFrame";
+import PreviewOverlay from "./components/PreviewOverlay";
+import { createControls } from "./createControls";
+import { createPreviewDevice } from "./fakes/createPreviewDevice";
+import "./preview.css";
+
+const MIN_FRAMED_WINDOW_WIDTH = 760;
+
+async function startApp() {
+  const device = await createPreviewDevice();
+  const controls = createControls(getAppStore(device));
+  window.previewControls = controls;
+
+  registerRootComponent(() => (
+    <>
+      <App device={device} />
+      <PreviewOverlay controls={controls} />
+    </>
+  ));
+}
+
+if (window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
+  registerRootComponent(PhoneFrame);
+} else {
+  startApp();
+}
