@@ -15,9 +15,9 @@ import { createSessionSlice } from "./sessionSlice";
  * without changing the state when storage fails.
  */
 export function createAppStore(device) {
-  return createStore((set, get) => {
+  return createStore((set, get, { subscribe }) => {
     const sessions = createSessionManager({ device, set, get });
-    const context = { device, sessions, set, get };
+    const context = { device, sessions, set, get, subscribe };
     return {
       /** @type {"loading" | "signedOut" | "signedIn" | "loadFailed"} */
       status: "loading",
@@ -25,6 +25,8 @@ export function createAppStore(device) {
       signOutReason: null,
       today: toCalendarDate(device.clock.now()),
       appearance: "system",
+      /** @type {null | "granted" | "denied" | "undetermined"} */
+      alertPermission: null,
       syncStatus: { isOnline: true, ...IDLE_SYNC_STATUS },
       ...EMPTY_VIEW,
       ...createLifecycleSlice(context),

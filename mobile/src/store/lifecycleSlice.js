@@ -1,8 +1,10 @@
 import { noop } from "es-toolkit";
 import { addCalendarDays, toCalendarDate, toLocalDate } from "../domain/calendarDate";
+import { createAlertScheduler } from "./alertScheduler";
 import { readSettings, writeSettings } from "./persistence";
 
-export function createLifecycleSlice({ device, sessions, set, get }) {
+export function createLifecycleSlice({ device, sessions, set, get, subscribe }) {
+  const alerts = createAlertScheduler({ device, set, get, subscribe });
   let loadPromise = null;
   let unsubscribeFunctions = [];
   let midnightTimer = null;
@@ -42,6 +44,7 @@ export function createLifecycleSlice({ device, sessions, set, get }) {
     if (!isForeground) return;
     refreshToday();
     refreshNetworkState();
+    alerts.reconcile();
     sessions.getSession()?.engine.start();
   }
 
@@ -55,6 +58,7 @@ export function createLifecycleSlice({ device, sessions, set, get }) {
 
   return {
     syncNow,
+    reconcileAlerts: alerts.reconcile,
 
     /** Resolves when the stored data is loaded. Calling it after "loadFailed" loads again. */
     async start() {
@@ -62,6 +66,7 @@ export function createLifecycleSlice({ device, sessions, set, get }) {
         unsubscribeFunctions = [
           device.network.onChange(handleNetworkChange),
           device.appState.onChange(handleAppStateChange),
+          alerts.observeStore(),
         ];
         refreshToday();
         refreshNetworkState();
@@ -81,6 +86,7 @@ export function createLifecycleSlice({ device, sessions, set, get }) {
     async runBackgroundSync() {
       await loadOnce();
       await syncNow();
+      await alerts.reconcile();
     },
 
     async setAppearance(appearance) {

@@ -7,12 +7,17 @@ import DatePickerOverlay from "./DatePickerOverlay";
 import FieldFrame from "./FieldFrame";
 import PickerBox from "./PickerBox";
 
-/** A form's field for a calendar date. */
-export default function DateField({ control, name, label }) {
+/** A form's field for a calendar date. `onSelect` runs only for the user's own choice. */
+export default function DateField({ control, name, label, onSelect }) {
   const { field, fieldState } = useController({ control, name });
   const { formatFullDate } = useFormat();
   const today = useAppStore((state) => state.today);
   const [isOpen, setIsOpen] = useState(false);
+
+  function selectDate(date) {
+    field.onChange(date);
+    onSelect?.(date);
+  }
 
   return (
     <FieldFrame label={label} error={fieldState.error?.message}>
@@ -27,7 +32,7 @@ export default function DateField({ control, name, label }) {
         <DatePickerOverlay
           title={label}
           value={field.value}
-          onChange={field.onChange}
+          onChange={selectDate}
           onClose={() => setIsOpen(false)}
         />
       )}

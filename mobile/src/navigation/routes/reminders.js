@@ -1,3 +1,7 @@
-export const screens = {};
+import CompleteReminder from "../../screens/reminders/CompleteReminder";
+import ReminderDetail from "../../screens/reminders/ReminderDetail";
+import ReminderForm from "../../screens/reminders/ReminderForm";
 
-export const formScreens = {};
+export const screens = { ReminderDetail };
+
+export const formScreens = { ReminderForm, CompleteReminder };

@@ -1,0 +1,44 @@
+import { useController } from "react-hook-form";
+import FieldFrame from "../../components/fields/FieldFrame";
+import FieldRow from "../../components/fields/FieldRow";
+import SelectBox from "../../components/fields/SelectBox";
+import TextBox from "../../components/fields/TextBox";
+import { INTERVAL_UNITS } from "../../domain/reminderSchedule";
+import { t } from "../../locales/i18n";
+
+/** `intervalCount` and `intervalUnit` under one label. */
+export default function IntervalField({ control }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name: "intervalCount" });
+  const { field: unitField } = useController({ control, name: "intervalUnit" });
+  const unitOptions = INTERVAL_UNITS.map((unit) => ({
+    value: unit,
+    label: t(`reminderForm.intervalUnit.${unit}`, { count: Number(value) }),
+  }));
+
+  return (
+    <FieldFrame label={t("reminderForm.interval")} error={error?.message}>
+      <FieldRow>
+        <TextBox
+          ref={ref}
+          label={t("reminderForm.interval")}
+          value={value}
+          keyboardType="number-pad"
+          returnKeyType="done"
+          selectTextOnFocus
+          isInvalid={Boolean(error)}
+          onChangeText={onChange}
+          onBlur={onBlur}
+        />
+        <SelectBox
+          label={t("reminderForm.intervalUnitLabel")}
+          options={unitOptions}
+          value={unitField.value}
+          onChange={unitField.onChange}
+        />
+      </FieldRow>
+    </FieldFrame>
+  );
+}
