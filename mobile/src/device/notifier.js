@@ -8,7 +8,7 @@ const CHANNEL_ID = "reminders";
 async function ensureChannel() {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t("reminders.title"),
+    name: t("tabs.Reminders"),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -67,7 +67,7 @@ export const notifier = {
 
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
-  /** Also delivers, once, a tap from before the subscription, such as the one that launched the app. */
+  /** Also delivers, once, an earlier tap such as the one that launched the app. */
   onOpen(callback) {
     function deliverResponse(response) {
       const reminderId = response.notification.request.content.data?.reminderId;
