@@ -1,0 +1,71 @@
+import { strFromU8, unzipSync, zipSync } from "fflate";
+import readXlsxFile from "read-excel-file/universal";
+import { isFilled, normalizeCellText } from "./cells";
+import { assertReadRowCount, assertUnpackedSize } from "./fileLimits";
+import { ImportFileError } from "./ImportFileError";
+
+const MAX_GRID_CELL_COUNT = 10_000_000;
+const FILLED_CELL_TAG = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
+
+function unzipXmlParts(bytes) {
+  let unpackedByteCount = 0;
+  return unzipSync(bytes, {
+    filter: ({ name, originalSize }) => {
+      if (!/\.(xml|rels)$/.test(name)) return false;
+      unpackedByteCount += originalSize;
+      assertUnpackedSize(unpackedByteCount);
+      return true;
+    },
+  });
+}
+
+function toColumnNumber(letters) {
+  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+}
+
+// read-excel-file cannot stop early, and it allocates the whole rectangle up to the farthest cell.
+function assertGridSize(xmlParts) {
+  let filledRowCount = 0;
+  let gridCellCount = 0;
+  for (const [name, bytes] of Object.entries(xmlParts)) {
+    if (!name.includes("worksheets/")) continue;
+    const rowNumbers = new Set();
+    const columnLetters = new Set();
+    for (const match of strFromU8(bytes).matchAll(FILLED_CELL_TAG)) {
+      columnLetters.add(match[1]);
+      rowNumbers.add(match[2]);
+      assertReadRowCount(filledRowCount + rowNumbers.size);
+    }
+    filledRowCount += rowNumbers.size;
+    gridCellCount +=
+      Math.max(0, ...rowNumbers) * Math.max(0, ...[...columnLetters].map(toColumnNumber));
+  }
+  if (gridCellCount > MAX_GRID_CELL_COUNT) throw new ImportFileError("gridTooLarge");
+}
+
+function toCell(value) {
+  if (value === null) return "";
+  if (typeof value === "number") return value;
+  // A date cell has no time zone, and read-excel-file returns it as UTC.
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? String(value);
+  return normalizeCellText(String(value));
+}
+
+function toSheet({ sheet, data }) {
+  const rows = data.map((values, index) => ({ rowNumber: index + 1, cells: values.map(toCell) }));
+  return { name: normalizeCellText(sheet), rows: rows.filter((row) => row.cells.some(isFilled)) };
+}
+
+/** @returns {Promise<import("./cells").Sheet[]>} */
+export async function readWorkbook(bytes) {
+  try {
+    const xmlParts = unzipXmlParts(bytes);
+    assertGridSize(xmlParts);
+    // read-excel-file inflates a large part in a Worker, which Hermes lacks, so none is compressed.
+    const sheets = await readXlsxFile(zipSync(xmlParts, { level: 0 }));
+    return sheets.map(toSheet);
+  } catch (cause) {
+    if (cause instanceof ImportFileError) throw cause;
+    throw new ImportFileError("unreadableWorkbook", {}, { cause });
+  }
+}

@@ -1,0 +1,125 @@
+import { isSubset, maxBy, sortBy } from "es-toolkit";
+import { RECORD_CSV_HEADERS } from "../domain/csvFormat";
+import { rankHeader } from "./headerNames";
+import { isAmount } from "./parseAmountCell";
+import { isWrittenDate, parseDateCell } from "./parseDateCell";
+import { parseBoolean, parseDirection, parseExpenseType, parseStatus } from "./parseKeywordCell";
+
+/** What a column can be used for. Several columns may share a field. */
+export const COLUMN_FIELDS = [
+  "date",
+  "title",
+  "amount",
+  "unit",
+  "property",
+  "contractor",
+  "category",
+  "notes",
+  "status",
+  "expenseType",
+  "taxDeductible",
+  "isRefund",
+  "credit",
+  "direction",
+  "ignored",
+];
+
+const isCost = (cell) => isAmount(cell) && !isWrittenDate(cell);
+const isMajority = (values, predicate) => values.filter(predicate).length > values.length / 2;
+const isParsedBy = (parse) => (value) => parse(value) !== null;
+
+// Headers such as "Paid", "Type" and "Expense" have several meanings, so the values decide.
+// Fields claim their columns in this order.
+const VALUE_CHECKS = {
+  date: (values) => values.some(isParsedBy(parseDateCell)),
+  isRefund: (values) => values.every(isParsedBy(parseBoolean)),
+  credit: (values) => values.length === 0 || values.some(isCost),
+  amount: (values) => values.some(isCost),
+  direction: (values) => values.length > 0 && values.every(isParsedBy(parseDirection)),
+  expenseType: (values) => values.every(isParsedBy(parseExpenseType)),
+  taxDeductible: (values) => values.some(isParsedBy(parseBoolean)),
+  status: (values) => values.some(isParsedBy(parseStatus)),
+  ...Object.fromEntries(
+    ["unit", "property", "contractor", "category", "title"].map((field) => [
+      field,
+      (values) => values.length > 0,
+    ]),
+  ),
+};
+
+/** Our own CSV has derived columns, which would otherwise change the notes in a round trip. */
+function createInitialFields(headers) {
+  const { number, currency, receiptCount, photoCount } = RECORD_CSV_HEADERS;
+  const derivedHeaders = [number, currency, receiptCount, photoCount];
+  const isOwnFormat = isSubset(headers, derivedHeaders);
+  return headers.map((header) =>
+    isOwnFormat && derivedHeaders.includes(header) ? "ignored" : "notes",
+  );
+}
+
+/** Returns the columns whose header names `field`, best first. */
+function findNamedColumns(columns, field) {
+  const getRank = (column) => rankHeader(column.header, field);
+  return sortBy(
+    columns.filter((column) => getRank(column) >= 0),
+    [getRank],
+  );
+}
+
+// A whole number could be an invoice or unit number, so only decimals or a symbol suggest money.
+function holdsMoney({ values }) {
+  return isMajority(values, isCost) && values.some((value) => /[.,$€£]|^-/.test(value));
+}
+
+function countDistinctTexts({ values }) {
+  return new Set(values.filter((value) => !isAmount(value) && value.length > 1)).size;
+}
+
+/**
+ * Suggests a field for each column from its header, then from its values. The rest become notes.
+ *
+ * @param {{index: number, header: string, values: import("./cells").Cell[]}[]} columns
+ * @returns {{fields: string[], amountCandidates: object[], isInferred: boolean}}
+ *   `amountCandidates` are the columns that could each be the whole cost, and `isInferred` tells
+ *   that a column was chosen by its values alone.
+ */
+export function suggestFields(columns) {
+  const fields = createInitialFields(columns.map((column) => column.header));
+  const assignField = (column, field) => column && (fields[column.index] = field);
+  const listFreeColumns = () => columns.filter((column) => fields[column.index] === "notes");
+  const findFreeColumns = (field, checkValues = () => true) =>
+    findNamedColumns(listFreeColumns(), field).filter((column) => checkValues(column.values));
+  let amountCandidates = [];
+
+  for (const [field, checkValues] of Object.entries(VALUE_CHECKS)) {
+    const candidates = findFreeColumns(field, checkValues);
+    assignField(candidates[0], field);
+    if (field === "amount") amountCandidates = candidates;
+  }
+  assignField(findFreeColumns("subcategory")[0], "category");
+  if (!fields.includes("amount")) {
+    const partColumns = findFreeColumns("partialAmount", VALUE_CHECKS.amount);
+    for (const column of partColumns) assignField(column, "amount");
+  }
+  // A named column with no readable value keeps its field, so that each row reports the cause.
+  for (const field of ["date", "amount"]) {
+    if (!fields.includes(field)) {
+      const [column] = findFreeColumns(field);
+      if (column && rankHeader(column.header, field) === 0) assignField(column, field);
+    }
+  }
+
+  const freeColumnCount = listFreeColumns().length;
+  if (!fields.includes("date")) {
+    const holdsDates = (column) => isMajority(column.values, isWrittenDate);
+    assignField(listFreeColumns().find(holdsDates), "date");
+  }
+  if (!fields.includes("amount")) {
+    amountCandidates = listFreeColumns().filter(holdsMoney);
+    assignField(amountCandidates[0], "amount");
+  }
+  if (!["title", "contractor", "category"].some((field) => fields.includes(field))) {
+    assignField(maxBy(listFreeColumns().filter(countDistinctTexts), countDistinctTexts), "title");
+  }
+  return { fields, amountCandidates, isInferred: listFreeColumns().length < freeColumnCount };
+}
