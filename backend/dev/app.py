@@ -4,7 +4,6 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.console_mailer import ConsoleMailer
 from mendbook.app import create_app
 from mendbook.errors import NotFoundError
-from mendbook.routes.sync_epoch import SYNC_EPOCH_HEADER
 from mendbook.schemas.account import EmailAddress
 from mendbook.settings import Settings
 
@@ -17,7 +16,7 @@ def create_dev_app(settings: Settings, app_url: str) -> FastAPI:
         allow_origins=["*"],
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=[SYNC_EPOCH_HEADER, "Retry-After"],
+        expose_headers=["Retry-After"],
     )
 
     @app.get("/dev/sign-in-code")

@@ -12,7 +12,6 @@ from mendbook.database.change_listener import ChangeListener
 from mendbook.database.connections import Database
 from mendbook.routes import account, attachments, email_sign_in, health, rows, sync, updates
 from mendbook.routes.error_handling import add_error_handling
-from mendbook.routes.sync_epoch import SyncEpochMiddleware
 from mendbook.schemas.errors import ErrorBody
 from mendbook.services import Services
 from mendbook.settings import Settings
@@ -61,7 +60,6 @@ def create_api() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     add_error_handling(app)
-    app.add_middleware(SyncEpochMiddleware)
     app.add_middleware(
         GZipMiddleware,
         minimum_size=1400,

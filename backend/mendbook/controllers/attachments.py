@@ -64,9 +64,11 @@ async def read_attachment(
 ) -> tuple[Row, bytes]:
     async with services.database.connect() as connection:
         attachment = await load_row(connection, owner_id, "attachments", attachment_id)
+    storage = services.media_storage
     if attachment and not is_tombstone(attachment):
-        content = await services.media_storage.read_file(owner_id, attachment["id"], size)
-        if content is not None:
+        content = await storage.read_file(owner_id, attachment["id"], size)
+        # After a restore, a phone requests the thumbnail to learn whether to upload the file again.
+        if content is not None and await storage.has_file(owner_id, attachment["id"], "full"):
             return attachment, content
     raise NotFoundError(f"Attachment id={attachment_id} has no file of size={size}")
 

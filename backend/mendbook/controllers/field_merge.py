@@ -25,6 +25,6 @@ def merge_row(stored: Row | None, incoming: Row, field_names: list[str]) -> Row:
 
 def get_field_times(row: Row, field_names: list[str], default_created_at: str) -> dict[str, str]:
     if row["fieldUpdatedAt"] is None:
-        return dict.fromkeys(field_names, row["updatedAt"])
+        return dict.fromkeys(field_names, str(row["updatedAt"]))
     created_at = row["createdAt"] or default_created_at
     return {name: row["fieldUpdatedAt"].get(name, created_at) for name in field_names}

@@ -18,5 +18,4 @@ async def pull_changes(caller: CurrentCaller, services: AppServices, since: str 
 @router.post("/sync", response_model=PushResponse)
 async def push_rows(body: PushRequest, caller: CurrentCaller, services: AppServices) -> Response:
     """Applies a batch of PUT bodies in one transaction."""
-    result = await push.push_rows(services.database, caller.user.id, body)
-    return JSONResponse({**result, "epoch": caller.epoch})
+    return JSONResponse(await push.push_rows(services.database, caller.user.id, body))

@@ -36,7 +36,6 @@ class SyncResponse(ApiModel):
     contractors: list[Contractor | Tombstone]
     reminders: list[Reminder | Tombstone]
     records: list[Record | Tombstone]
-    epoch: str
 
 
 class PushResponse(SyncResponse):
@@ -46,5 +45,6 @@ class PushResponse(SyncResponse):
 class PullResponse(SyncResponse):
     user: User
     attachments: list[Attachment | Tombstone]
+    epoch: str
     cursor: str
     has_more: bool
