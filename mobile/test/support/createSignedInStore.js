@@ -2,22 +2,25 @@ import { getAppStore } from "../../src/store/createAppStore";
 import { createFakeDevice } from "./createFakeDevice";
 import { createInMemoryServer, TEST_EMAIL } from "./inMemoryServer";
 
-const startedStores = [];
+const usedDevices = new Set();
 
 afterEach(() => {
-  startedStores.splice(0).forEach((store) => store.getState().stop());
+  usedDevices.forEach((device) => getAppStore(device).getState().stop());
+  usedDevices.clear();
 });
 
 /** Returns a fake device that reaches `server` except while `device.network` is offline. */
 export function createConnectedDevice(server, overrides) {
   const device = createFakeDevice(overrides);
-  return { ...device, transport: server.createTransport(device.network) };
+  device.transport = server.createTransport(device.network);
+  usedDevices.add(device);
+  return device;
 }
 
 /** Starts the store that `<App device={device} />` uses, and stops it after the test. */
 export async function startStore(device) {
   const store = getAppStore(device);
-  startedStores.push(store);
+  usedDevices.add(device);
   await store.getState().start();
   return store;
 }
