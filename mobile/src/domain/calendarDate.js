@@ -49,6 +49,11 @@ export function getYearRange(year) {
   return { start: `${year}-01-01`, end: `${year}-12-31` };
 }
 
+export function getMonthRange(monthKey) {
+  const start = `${monthKey}-01`;
+  return { start, end: addCalendarDays(addCalendarMonths(start, 1), -1) };
+}
+
 export function addCalendarDays(calendarDate, dayCount) {
   return toCalendarDate(addDays(toLocalDate(calendarDate), dayCount));
 }

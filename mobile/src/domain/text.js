@@ -14,11 +14,12 @@ export function sanitizeText(text) {
   return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, "$1").trim();
 }
 
-/** Returns a comparison key that ignores case, accents and repeated whitespace. */
+/** Returns a comparison key that ignores case, accents, apostrophe style and repeated whitespace. */
 export function foldText(text) {
   return text
     .normalize("NFD")
     .replace(COMBINING_MARKS, "")
+    .replace(/[‘’]/g, "'")
     .toLowerCase()
     .replace(/\s+/g, " ")
     .trim();

@@ -21,11 +21,8 @@ export function buildTimelineItems(sortedRecords) {
   ]);
 }
 
-/** A null `status` or `category` matches every record. */
-export function filterTimeline(records, { status, category }) {
-  return records.filter(
-    (record) =>
-      (status === null || record.status === status) &&
-      (category === null || record.category === category),
-  );
+/** Returns the records whose values equal `fields`. A null value matches every record. */
+export function filterByFields(records, fields) {
+  const conditions = Object.entries(fields).filter(([, value]) => value !== null);
+  return records.filter((record) => conditions.every(([name, value]) => record[name] === value));
 }

@@ -1,30 +1,47 @@
 import { StyleSheet, View } from "react-native";
+import { sizes } from "../../styles/tokens";
 import AppText from "./AppText";
+import Touchable from "./Touchable";
 
 /** A label and its value on one line; the value moves below the label when both do not fit. */
-export default function DetailRow({ label, value, valueColor, isEmphasized = false }) {
+export default function DetailRow({
+  label,
+  value,
+  isEmphasized = false,
+  labelColor = isEmphasized ? "textPrimary" : "textSecondary",
+  valueColor,
+  onPress,
+  children,
+}) {
+  const Container = onPress ? Touchable : View;
+
   return (
-    <View accessible style={styles.row}>
-      <AppText
-        variant={isEmphasized ? "rowTitle" : "body"}
-        color={isEmphasized ? "textPrimary" : "textSecondary"}
-        style={styles.text}
-      >
-        {label}
-      </AppText>
-      <AppText
-        variant={isEmphasized ? "rowTitle" : "bodyStrong"}
-        color={valueColor}
-        isTabular
-        style={styles.text}
-      >
-        {value}
-      </AppText>
-    </View>
+    <Container accessible onPress={onPress} style={onPress && styles.touchable}>
+      <View style={styles.row}>
+        <AppText
+          variant={isEmphasized ? "rowTitle" : "body"}
+          color={labelColor}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        <AppText
+          variant={isEmphasized ? "rowTitle" : "bodyStrong"}
+          color={valueColor}
+          isTabular
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      </View>
+      {children}
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 12 },
-  text: { flexShrink: 1 },
+  touchable: { minHeight: sizes.touchTarget, justifyContent: "center", gap: 3, paddingVertical: 6 },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: "45%" },
+  value: { flexShrink: 1 },
 });

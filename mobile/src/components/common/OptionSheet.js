@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import Icon from "./Icon";
-import ListRow from "./ListRow";
+import OptionRow from "./OptionRow";
 import Sheet from "./Sheet";
 
 /** A sheet that picks one of `options` ({value, label, detail?, icon?}) and then closes. */
@@ -14,14 +13,12 @@ export default function OptionSheet({ title, options, value, onSelect, onClose }
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title} style={styles.options}>
         {options.map((option) => (
-          <ListRow
+          <OptionRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            isSelected={option.value === value}
             icon={option.icon}
             title={option.label}
             subtitle={option.detail}
-            trailing={option.value === value && <Icon name="checkmark-circle" size={24} />}
             onPress={() => selectOption(option)}
           />
         ))}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+import { useFormat } from "../../context/useFormat";
+import { getSignedCents } from "../../domain/totals";
+import { t } from "../../locales/i18n";
+import { CATEGORY_ICONS } from "../../styles/icons";
+import DetailRow from "../common/DetailRow";
+import Divider from "../common/Divider";
+import ListRow from "../common/ListRow";
+import Surface from "../common/Surface";
+import TrailingAmount from "../common/TrailingAmount";
+
+export default function RepeatProblemCard({ problem, onPressRecord }) {
+  const { formatCents, formatShortDate } = useFormat();
+
+  return (
+    <Surface style={styles.card}>
+      <ListRow
+        icon={CATEGORY_ICONS[problem.category]}
+        tone="warning"
+        title={t(`category.${problem.category}`)}
+        subtitle={t("unitProblems.repeatCount", { count: problem.repairCount })}
+        trailing={<TrailingAmount cents={problem.totalCents} />}
+      />
+      <View>
+        <Divider />
+        {problem.records.map((record) => (
+          <DetailRow
+            key={record.id}
+            label={`${formatShortDate(record.date)} · ${record.title}`}
+            value={formatCents(getSignedCents(record))}
+            onPress={() => onPressRecord(record)}
+          />
+        ))}
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 6 },
+});

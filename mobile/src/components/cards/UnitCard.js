@@ -1,0 +1,69 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useFormat } from "../../context/useFormat";
+import { countDaysBetween } from "../../domain/calendarDate";
+import { getUnitInitials } from "../../domain/initials";
+import { getDueState } from "../../domain/reminderSchedule";
+import { t } from "../../locales/i18n";
+import AppText from "../common/AppText";
+import Badge from "../common/Badge";
+import Divider from "../common/Divider";
+import Icon from "../common/Icon";
+import ListRow from "../common/ListRow";
+import Surface from "../common/Surface";
+import TrailingAmount from "../common/TrailingAmount";
+
+function UnitCard({ unit, yearCents, openCount, nextReminder, today, onPress }) {
+  const { formatShortDate } = useFormat();
+  const dueState = nextReminder && getDueState(nextReminder, today);
+  const reminderColor = dueState === "overdue" ? "errorForeground" : "textSecondary";
+  const reminderText = nextReminder
+    ? t(`unitCard.reminder.${dueState}`, {
+        title: nextReminder.title,
+        count: countDaysBetween(nextReminder.nextDue, today),
+        date: formatShortDate(nextReminder.nextDue),
+      })
+    : t("unitCard.noReminders");
+
+  return (
+    <Surface onPress={() => onPress(unit)}>
+      <ListRow
+        initials={getUnitInitials(unit.name)}
+        title={unit.name}
+        subtitle={unit.address}
+        trailing={<TrailingAmount cents={yearCents} caption={t("unitCard.thisYear")} />}
+      />
+      <Divider />
+      <View style={styles.footer}>
+        <View style={styles.reminder}>
+          <Icon name="alarm-outline" size={16} color={reminderColor} />
+          <AppText variant="captionStrong" color={reminderColor} style={styles.reminderText}>
+            {reminderText}
+          </AppText>
+        </View>
+        {openCount > 0 ? (
+          <Badge label={t("unitCard.openCount", { count: openCount })} tone="warning" />
+        ) : (
+          <AppText variant="caption" color="textSecondary">
+            {t("unitCard.noneOpen")}
+          </AppText>
+        )}
+      </View>
+    </Surface>
+  );
+}
+
+export default memo(UnitCard);
+
+const styles = StyleSheet.create({
+  footer: { minHeight: 24, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+  reminder: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: "62%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+  },
+  reminderText: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import App from "../../App";
+
+/** Renders the whole app on `phone` (see createSignedInStore) and waits for its first screen. */
+export async function renderApp({ device }) {
+  render(<App device={device} />);
+  await screen.findAllByRole("heading");
+}
+
+/** Waits for the control with `role` and `name`, presses it, and flushes the resulting updates. */
+export async function pressControl(name, role = "button") {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Replaces the text of the field with `label`. */
+export async function enterText(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
