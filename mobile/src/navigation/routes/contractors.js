@@ -1,3 +1,6 @@
-export const screens = {};
+import ContractorDetail from "../../screens/contractors/ContractorDetail";
+import ContractorForm from "../../screens/contractors/ContractorForm";
+import Contractors from "../../screens/contractors/Contractors";
 
-export const formScreens = {};
+export const screens = { ContractorDetail, Contractors };
+export const formScreens = { ContractorForm };

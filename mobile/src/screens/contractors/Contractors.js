@@ -1,0 +1,88 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import BottomBar from "../../components/common/BottomBar";
+import Button from "../../components/common/Button";
+import EmptyState from "../../components/common/EmptyState";
+import ListRow from "../../components/common/ListRow";
+import Screen from "../../components/common/Screen";
+import ScrollScreen from "../../components/common/ScrollScreen";
+import Surface from "../../components/common/Surface";
+import TitleBar from "../../components/common/TitleBar";
+import TrailingAmount from "../../components/common/TrailingAmount";
+import ToolboxIllustration from "../../components/illustrations/ToolboxIllustration";
+import { useAppStore } from "../../context/StoreContext";
+import { getInitials } from "../../domain/initials";
+import { sumCentsBy } from "../../domain/totals";
+import { t } from "../../locales/i18n";
+import { selectContractors, selectRecords } from "../../store/selectors";
+import { spacing } from "../../styles/tokens";
+
+export default function Contractors({ navigation }) {
+  const contractors = useAppStore(selectContractors);
+  const records = useAppStore(selectRecords);
+  const totals = useMemo(() => sumCentsBy(records, (record) => record.contractorId), [records]);
+
+  const titleBar = <TitleBar leading="back" title={t("contractors.title")} />;
+  const addButton = (
+    <Button
+      label={t("contractors.add")}
+      icon="add"
+      onPress={() => navigation.navigate("ContractorForm")}
+    />
+  );
+
+  if (contractors.length === 0) {
+    return (
+      <ScrollScreen titleBar={titleBar}>
+        <EmptyState
+          illustration={<ToolboxIllustration />}
+          title={t("contractors.emptyTitle")}
+          message={t("contractors.emptyMessage")}
+        >
+          {addButton}
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
+
+  function renderContractor({ item: contractor }) {
+    return (
+      <Surface
+        onPress={() => navigation.navigate("ContractorDetail", { contractorId: contractor.id })}
+        style={styles.card}
+      >
+        <ListRow
+          initials={getInitials(contractor.name)}
+          title={contractor.name}
+          subtitle={[contractor.trade, contractor.phone, contractor.email]
+            .filter(Boolean)
+            .join("\n")}
+          trailing={
+            <TrailingAmount
+              cents={totals.get(contractor.id) ?? 0}
+              caption={t("contractors.paid")}
+            />
+          }
+        />
+      </Surface>
+    );
+  }
+
+  return (
+    <Screen>
+      {titleBar}
+      <FlashList
+        data={contractors}
+        renderItem={renderContractor}
+        keyExtractor={(contractor) => contractor.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      <BottomBar>{addButton}</BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: spacing.gutter, marginBottom: spacing.gap },
+});
