@@ -1,3 +1,4 @@
-export const screens = {};
+import RecordList from "../../screens/records/RecordList";
 
+export const screens = { RecordList };
 export const formScreens = {};

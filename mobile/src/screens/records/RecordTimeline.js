@@ -9,6 +9,7 @@ import { useBottomInset } from "../../components/common/useBottomInset";
 import { useAppStore } from "../../context/StoreContext";
 import { useFormat } from "../../context/useFormat";
 import { getRecordSyncState } from "../../domain/recordSyncState";
+import { isReceipt } from "../../domain/taxSummary";
 import { buildTimelineItems } from "../../domain/timeline";
 import { selectAttachmentsByRecord } from "../../store/selectors";
 import { sizes, spacing } from "../../styles/tokens";
@@ -52,7 +53,7 @@ export default function RecordTimeline({
         unitName={showsUnit ? units.get(record.unitId)?.name : undefined}
         contractorName={contractors.get(record.contractorId)?.name}
         syncState={getRecordSyncState(record, attachments)}
-        hasReceipt={attachments.some((attachment) => attachment.kind === "receipt")}
+        hasReceipt={attachments.some(isReceipt)}
         isFirst={isFirst}
         isLast={isLast}
         onPress={onPressRecord ?? openRecord}
