@@ -57,7 +57,10 @@ export function createAlertScheduler({ device, set, get, subscribe }) {
     isRunQueued = false;
     set({ alertPermission: await notifier.getPermission() });
     const scheduledIds = await notifier.listScheduledIds();
-    if (areRemindersKnown(get())) await updateAlerts(get(), scheduledIds);
+    const state = get();
+    if (!areRemindersKnown(state)) return;
+    await updateAlerts(state, scheduledIds);
+    if (state.status === "signedOut") await notifier.dismissAll();
   }
 
   /** Runs are serialised. Never rejects: the next run repeats whatever a failed one left undone. */

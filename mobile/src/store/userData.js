@@ -37,11 +37,6 @@ export async function activateUser({ cacheStorage, secureStorage }, { token, use
   return { namespace, replica };
 }
 
-async function removeAlerts(notifier) {
-  for (const id of await notifier.listScheduledIds()) await notifier.cancel(id);
-  await notifier.dismissAll();
-}
-
 /**
  * Removes everything that the user left on this phone. The account entry goes first and
  * `activeNamespace` last, which is how the next launch recognises an interrupted erasure.
@@ -56,7 +51,6 @@ export async function eraseUserData(device, namespace) {
     files.clearTemporaryFiles(),
     device.imageProcessor.clearCache(),
     device.backgroundTask.unregister(),
-    removeAlerts(device.notifier),
   ]);
   if (results.every(({ status }) => status === "fulfilled")) {
     await removeSetting(cacheStorage, "activeNamespace");

@@ -104,6 +104,16 @@ test("restoring an archived unit restores its alerts", async () => {
   expect(await getAlerts(phone)).toHaveLength(ALERTS_PER_REMINDER);
 });
 
+test("sign-out dismisses the alerts that were already delivered", async () => {
+  const { phone, actions } = await createPhoneWithReminder();
+  const dismissAll = jest.spyOn(phone.device.notifier, "dismissAll");
+
+  await actions.signOut();
+  await flushMicrotasks();
+
+  expect(dismissAll).toHaveBeenCalled();
+});
+
 test("an alert that is still being scheduled at sign-out is cancelled", async () => {
   const { phone, reminder, actions } = await createPhoneWithReminder();
   const { notifier } = phone.device;
