@@ -73,14 +73,17 @@ const previewUrl = `http://localhost:${previewPort}`;
 const phoneServerUrl = `http://${phoneAddress}:${apiPort}`;
 
 // The API starts alone, so a missing virtual environment or database is the only output.
-startProcess([
-  resolvePath("python.mjs"),
-  "-m",
-  "dev",
-  `--host=${listenAddress}`,
-  `--port=${apiPort}`,
-  `--app-url=${previewUrl}/sign-in.html`,
-]);
+startProcess(
+  [
+    resolvePath("python.mjs"),
+    "-m",
+    "dev",
+    `--host=${listenAddress}`,
+    `--port=${apiPort}`,
+    `--app-url=${previewUrl}/sign-in.html`,
+  ],
+  { env: { PUBLIC_URL: phoneServerUrl } },
+);
 await waitForPort(apiPort);
 
 startExpo(["--localhost", `--port=${previewPort}`], {

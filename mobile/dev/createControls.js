@@ -1,3 +1,4 @@
+import { getAppStore } from "../src/store/createAppStore";
 import { selectUnsentCount } from "../src/store/selectors";
 import { setClock } from "./fakes/clock";
 import { setFontScale } from "./fakes/fontScale";
@@ -20,8 +21,10 @@ function getSyncSummary(state) {
 }
 
 /** Returns the controls that the dev panel and Playwright share. */
-export function createControls(appStore) {
+export function createControls(device) {
+  const appStore = getAppStore(device);
   return {
+    device,
     appStore,
     systemStore,
     setOnline: (isOnline) => systemStore.setState({ isOnline }),

@@ -1,6 +1,5 @@
 import { registerRootComponent } from "expo";
 import App from "../App";
-import { getAppStore } from "../src/store/createAppStore";
 import PhoneFrame from "./components/PhoneFrame";
 import PreviewOverlay from "./components/PreviewOverlay";
 import { createControls } from "./createControls";
@@ -11,7 +10,7 @@ const MIN_FRAMED_WINDOW_WIDTH = 760;
 
 async function startApp() {
   const device = await createPreviewDevice();
-  const controls = createControls(getAppStore(device));
+  const controls = createControls(device);
   window.previewControls = controls;
 
   registerRootComponent(() => (

@@ -12,6 +12,10 @@ export function revokeBlobUri(uri) {
   fileNamesByUri.delete(uri);
 }
 
+export function listBlobUris() {
+  return [...fileNamesByUri.keys()];
+}
+
 export function getFileName(uri) {
   return fileNamesByUri.get(uri);
 }

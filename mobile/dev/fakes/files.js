@@ -1,12 +1,12 @@
+import { difference } from "es-toolkit";
 import { Asset } from "expo-asset";
 import { createStore, delMany, entries, set } from "idb-keyval";
-import { createBlobUri, readBlob, revokeBlobUri } from "./blobUris";
+import { createBlobUri, listBlobUris, readBlob, revokeBlobUri } from "./blobUris";
 
 const MISSING_FILE_URI = "blob:missing";
 
 const fileDatabase = createStore("preview-files", "blobs");
 const urisByPath = new Map();
-const temporaryUris = new Set();
 
 function registerFile(path, blob) {
   urisByPath.set(path, createBlobUri(blob, path.split("/").at(-1)));
@@ -26,8 +26,12 @@ function getUri(path) {
   return urisByPath.get(path) ?? MISSING_FILE_URI;
 }
 
-function listPaths(directory) {
+function listDescendantPaths(directory) {
   return [...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
+}
+
+function revokeTemporaryUris(uris) {
+  difference(uris, [...urisByPath.values()]).forEach(revokeBlobUri);
 }
 
 async function readBase64(uri) {
@@ -43,7 +47,8 @@ async function readBase64(uri) {
 export const files = {
   getUri,
   exists: async (path) => urisByPath.has(path),
-  list: async (directory) => listPaths(directory),
+  list: async (directory) =>
+    listDescendantPaths(directory).filter((path) => path.lastIndexOf("/") === directory.length),
   write: (path, bytes) => writeBlob(path, new Blob([bytes])),
   copy: async (path, newPath) => writeBlob(newPath, await readBlob(getUri(path))),
 
@@ -55,7 +60,7 @@ export const files = {
   },
 
   async remove(path) {
-    const removedPaths = [path, ...listPaths(path)];
+    const removedPaths = [path, ...listDescendantPaths(path)];
     await delMany(removedPaths, fileDatabase);
     for (const removedPath of removedPaths) {
       revokeBlobUri(getUri(removedPath));
@@ -77,18 +82,10 @@ export const files = {
       async append(bytes) {
         chunks.push(new Blob([bytes]));
       },
-      async close() {
-        const uri = createBlobUri(new Blob(chunks), fileName);
-        temporaryUris.add(uri);
-        return uri;
-      },
+      close: async () => createBlobUri(new Blob(chunks), fileName),
     };
   },
 
-  removeTemporaryFile: async (uri) => revokeBlobUri(uri),
-
-  async clearTemporaryFiles() {
-    temporaryUris.forEach(revokeBlobUri);
-    temporaryUris.clear();
-  },
+  removeTemporaryFile: async (uri) => revokeTemporaryUris([uri]),
+  clearTemporaryFiles: async () => revokeTemporaryUris(listBlobUris()),
 };

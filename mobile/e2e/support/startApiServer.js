@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { createInterface } from "node:readline";
 import getPort from "get-port";
 import waitOn from "wait-on";
 import { ROOT_DIRECTORY } from "./paths";
@@ -18,10 +19,13 @@ export async function startApiServer({ previewUrl, storageEnv }) {
   const child = spawn(process.execPath, ["scripts/python.mjs", "-m", "dev", ...args], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...storageEnv },
-    stdio: ["ignore", "pipe", "inherit"],
+    stdio: ["ignore", "pipe", "pipe"],
   });
   let output = "";
   child.stdout.on("data", (chunk) => (output += chunk));
+  createInterface(child.stderr).on("line", (line) => {
+    if (!line.startsWith("INFO:")) console.error(line);
+  });
   const exited = once(child, "exit");
 
   async function stop() {
