@@ -11,6 +11,7 @@ import { t } from "../../locales/i18n";
 import { selectFailedItems } from "../../store/selectors";
 import { spacing } from "../../styles/tokens";
 import FailedItem from "./FailedItem";
+import SyncSummaryRow from "./SyncSummaryRow";
 
 export default function SyncStatus() {
   const failedItems = useAppStore(selectFailedItems);
