@@ -1,6 +1,8 @@
 import { isNil, omitBy, pick } from "es-toolkit";
 import { assertApiResponse, readJson } from "./httpClient";
 
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
+
 const UPLOAD_FIELDS = [
   "id",
   "kind",
@@ -18,6 +20,7 @@ function getTransferTimeout(byteCount) {
   return BASE_TRANSFER_TIMEOUT_MS + Math.ceil(byteCount / MIN_BYTES_PER_MS);
 }
 
+/** @returns {Promise<Schemas["Attachment" | "Tombstone"]>} */
 export async function uploadAttachment(httpClient, attachment, filePart) {
   const form = new FormData();
   for (const [name, value] of Object.entries(omitBy(pick(attachment, UPLOAD_FIELDS), isNil))) {
@@ -29,6 +32,11 @@ export async function uploadAttachment(httpClient, attachment, filePart) {
   return readJson(await httpClient.post(url, form, config), "id");
 }
 
+/**
+ * @param {Schemas["Attachment"]} attachment
+ * @param {"thumbnail" | "full"} size
+ * @returns {Promise<Uint8Array>}
+ */
 export async function downloadAttachment(httpClient, attachment, size) {
   const isThumbnail = size === "thumbnail";
   const response = await httpClient.get(`/attachments/${attachment.id}`, {

@@ -1,9 +1,12 @@
 import { assertNoContent, readJson } from "./httpClient";
 
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
+
 export async function startEmailSignIn(httpClient, email) {
   assertNoContent(await httpClient.post("/auth/email/start", { email }));
 }
 
+/** @returns {Promise<Schemas["SignInResponse"]>} */
 export async function verifyEmailCode(httpClient, body) {
   return readJson(await httpClient.post("/auth/email/verify", body), "token");
 }
@@ -16,6 +19,7 @@ export function getSocialStartUrl(httpClient, provider, codeChallenge) {
   return httpClient.getUri({ url: `/auth/social/${provider}/start`, params: { codeChallenge } });
 }
 
+/** @returns {Promise<Schemas["SignInResponse"]>} */
 export async function exchangeSocialCode(httpClient, body) {
   return readJson(await httpClient.post("/auth/social", body), "token");
 }

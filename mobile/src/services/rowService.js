@@ -1,5 +1,8 @@
 import { assertNoContent, readJson } from "./httpClient";
 
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
+
+/** @returns {Promise<Schemas["Unit" | "Contractor" | "Reminder" | "Record" | "Attachment" | "Tombstone"]>} */
 export async function putRow(httpClient, collection, body) {
   return readJson(await httpClient.put(`/${collection}/${body.id}`, body), "id");
 }

@@ -24,7 +24,7 @@ async function listUnreferencedPaths({ device, namespace, replica }) {
     ...(await device.files.list(getOriginalsDirectory(namespace))),
     ...(await device.files.list(getThumbnailsDirectory(namespace))),
   ];
-  const localValuesJson = JSON.stringify([...replica.getTable("localValues").values()]);
+  const localValuesJson = JSON.stringify(replica.getLocalValues());
   return paths.filter((path) => {
     const id = getAttachmentId(path);
     return !isLive(replica.get("attachments", id)) && !localValuesJson.includes(id);

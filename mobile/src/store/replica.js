@@ -1,6 +1,6 @@
 import { limitAsync, noop, partition } from "es-toolkit";
 import { COLLECTIONS } from "../sync/collections";
-import { isUnsent } from "../sync/rowStatus";
+import { isLive, isUnsent } from "../sync/rowStatus";
 import { readEntries, writeEntries } from "./persistence";
 
 // In write order.
@@ -8,6 +8,11 @@ const TABLES = [...COLLECTIONS, "localValues", "metadata"];
 
 function createMaps(names) {
   return Object.fromEntries(names.map((name) => [name, new Map()]));
+}
+
+function updateMap(map, id, value, isMember) {
+  if (isMember) map.set(id, value);
+  else map.delete(id);
 }
 
 function createTransaction(tables) {
@@ -35,16 +40,16 @@ function createTransaction(tables) {
 export async function openReplica(cacheStorage, namespace) {
   const tables = createMaps(TABLES);
   const unsentRows = createMaps(COLLECTIONS);
+  const liveRows = createMaps(COLLECTIONS);
   const listeners = [];
   const runExclusively = limitAsync(async (task) => task(), 1);
   let isClosed = false;
 
   function setEntry(table, id, value) {
-    if (value === undefined) tables[table].delete(id);
-    else tables[table].set(id, value);
-    if (!unsentRows[table]) return;
-    if (isUnsent(value)) unsentRows[table].set(id, value);
-    else unsentRows[table].delete(id);
+    updateMap(tables[table], id, value, value !== undefined);
+    if (!(table in liveRows)) return;
+    updateMap(liveRows[table], id, value, isLive(value));
+    updateMap(unsentRows[table], id, value, isUnsent(value));
   }
 
   async function persistChanges(changes) {
@@ -77,8 +82,9 @@ export async function openReplica(cacheStorage, namespace) {
 
   return {
     get: (table, id) => tables[table].get(id),
-    /** Returns the live Map, which the caller must neither change nor keep. */
-    getTable: (table) => tables[table],
+    /** Returns the replica's own Map, which the caller must neither change nor keep. */
+    getLiveRows: (collection) => liveRows[collection],
+    getLocalValues: () => Object.fromEntries(tables.localValues),
     /** The sync queue: rows and tombstones with anything that the server has not acknowledged. */
     listUnsent: (collection) => [...unsentRows[collection].values()],
     /** `listener` receives each commit's `[{table, id, value, previousValue}]`. */

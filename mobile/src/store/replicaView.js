@@ -17,34 +17,42 @@ function reuseIfEqual(previousValue, value) {
 }
 
 /** Brings `rows` up to date in a copy of `visibleRows`, made only if one of them differs. */
-function updateVisibleRows(visibleRows, rows, isRowVisible) {
+function updateVisibleRows(visibleRows, rows, isRowVisible, onRemove) {
   let updatedRows = visibleRows;
-  let hasVisibilityChanged = false;
   rows.forEach((row) => {
-    const previousRow = visibleRows.get(row.id);
     const visibleRow = isRowVisible(row) ? row : undefined;
-    if (visibleRow === previousRow) return;
+    if (visibleRow === visibleRows.get(row.id)) return;
     if (updatedRows === visibleRows) updatedRows = new Map(visibleRows);
-    if (visibleRow) updatedRows.set(row.id, row);
-    else updatedRows.delete(row.id);
-    hasVisibilityChanged ||= !visibleRow || !previousRow;
+    if (visibleRow) {
+      updatedRows.set(row.id, row);
+    } else {
+      updatedRows.delete(row.id);
+      onRemove();
+    }
   });
-  return { visibleRows: updatedRows, hasVisibilityChanged };
+  return updatedRows;
 }
 
 function deriveCollections(view, replica, getChangedRows) {
   const collections = {};
-  const hasVisibilityChanged = {};
+  const collectionsWithRemovals = new Set();
   for (const collection of COLLECTIONS) {
     const parent = PARENTS[collection];
     const parentRows = parent && collections[parent.collection];
     const isRowVisible = (row) => !row.deleted && (!parent || parentRows.has(row[parent.field]));
-    const rows = hasVisibilityChanged[parent?.collection]
-      ? replica.getTable(collection)
-      : getChangedRows(collection);
-    const result = updateVisibleRows(view[collection], rows, isRowVisible);
-    collections[collection] = result.visibleRows;
-    hasVisibilityChanged[collection] = result.hasVisibilityChanged;
+    const onRemove = () => collectionsWithRemovals.add(collection);
+    const liveRows = replica.getLiveRows(collection);
+    let rows = updateVisibleRows(
+      view[collection],
+      getChangedRows(collection),
+      isRowVisible,
+      onRemove,
+    );
+    // An unchanged row can disappear with its parent, or appear when its parent arrives.
+    if (collectionsWithRemovals.has(parent?.collection) || rows.size < liveRows.size) {
+      rows = updateVisibleRows(rows, liveRows, isRowVisible, onRemove);
+    }
+    collections[collection] = rows;
   }
   return collections;
 }
@@ -75,17 +83,14 @@ function deriveView(view, replica, getChangedRows) {
   return {
     ...collections,
     user: reuseIfEqual(view.user, { ...user, ...unsentChanges }),
-    localValues: reuseIfEqual(
-      view.localValues,
-      Object.fromEntries(replica.getTable("localValues")),
-    ),
+    localValues: reuseIfEqual(view.localValues, replica.getLocalValues()),
     unsentCount,
     failedItems: reuseIfEqual(view.failedItems, failedItems),
   };
 }
 
 export function createView(replica) {
-  return deriveView(EMPTY_VIEW, replica, replica.getTable);
+  return deriveView(EMPTY_VIEW, replica, replica.getLiveRows);
 }
 
 /** Applies one commit's `changes`. Whatever they do not affect keeps its identity. */

@@ -2,6 +2,7 @@ import { isEqual, limitAsync, noop } from "es-toolkit";
 import { createHttpClient } from "../services/httpClient";
 import { getAccount, getCheckpoint } from "../sync/metadata";
 import { createSyncEngine } from "../sync/syncEngine";
+import { requeueInterruptedUploads } from "../sync/uploadQueue";
 import { removeDeletedFiles, removeUnreferencedFiles } from "./fileCleanup";
 import { openReplica } from "./replica";
 import { createView, EMPTY_VIEW, updateView } from "./replicaView";
@@ -57,6 +58,7 @@ export function createSessionManager({ device, set, get }) {
     const { lastSyncedAt } = getCheckpoint(options.replica);
     updateSyncStatus({ lastSyncedAt, isFirstDownload: lastSyncedAt === null });
     set({ ...createView(options.replica), status: "signedIn", signOutReason: null });
+    requeueInterruptedUploads(options.replica).catch(noop);
     if (isSyncEnabled) activeSession.engine.start();
     // The system can refuse background work; the app then syncs only while it is open.
     device.backgroundTask.register().catch(noop);

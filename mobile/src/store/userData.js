@@ -43,9 +43,12 @@ export async function activateUser({ cacheStorage, secureStorage }, { token, use
  */
 export async function eraseUserData(device, namespace) {
   const { cacheStorage, files } = device;
-  await writeEntries(cacheStorage, namespace, [{ table: "metadata", id: "account" }]);
+  try {
+    await writeEntries(cacheStorage, namespace, [{ table: "metadata", id: "account" }]);
+  } finally {
+    await device.secureStorage.deleteSessionToken();
+  }
   const results = await Promise.allSettled([
-    device.secureStorage.deleteSessionToken(),
     removeEntries(cacheStorage, namespace),
     files.remove(namespace),
     files.clearTemporaryFiles(),

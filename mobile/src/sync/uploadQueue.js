@@ -72,6 +72,15 @@ function applyFailure(transaction, attachment, { code = "file_missing", isPerman
   });
 }
 
+/** A termination leaves its upload stored as "uploading". */
+export function requeueInterruptedUploads(replica) {
+  return replica.transact((transaction) => {
+    for (const { id, uploadState } of replica.listUnsent("attachments")) {
+      if (uploadState === "uploading") setUploadState(transaction, id, "queued");
+    }
+  });
+}
+
 /** Uploads one file at a time. `requestSync` is called when a file's backoff ends. */
 export function createUploadQueue(session, requestSync) {
   const { replica, httpClient } = session;

@@ -96,7 +96,9 @@ const changeContractor = (context) =>
   editRandomRow(context, "records", { contractorId: pickId(context, "contractors") });
 
 const changePhotoKind = (context) =>
-  editRandomRow(context, "attachments", { kind: context.world.random.pickItem(["photo", "receipt"]) });
+  editRandomRow(context, "attachments", {
+    kind: context.world.random.pickItem(["photo", "receipt"]),
+  });
 
 async function viewPhoto(context) {
   const attachment = context.state.attachments.get(pickId(context, "attachments"));
@@ -117,7 +119,8 @@ async function handleFailedItem(context) {
   else await resolveFailedItem(context, item);
 }
 
-const changeNetwork = ({ world, phone }) => phone.device.network.setOnline(world.random.nextBoolean(0.6));
+const changeNetwork = ({ world, phone }) =>
+  phone.device.network.setOnline(world.random.nextBoolean(0.6));
 const enterForeground = ({ phone }) => phone.device.appState.setForeground(true);
 const terminateApp = ({ phone }) => phone.relaunch();
 const revokeSessions = ({ world }) => world.server.revokeSessions();

@@ -10,7 +10,8 @@ function checkConvergence({ server, phones }) {
     const state = store.getState();
     const differingCollections = COLLECTIONS.filter((collection) => {
       const serverRows = server.listRows(collection);
-      const isOnPhone = (row) => isEqual(pick(state[collection].get(row.id) ?? {}, Object.keys(row)), row);
+      const isOnPhone = (row) =>
+        isEqual(pick(state[collection].get(row.id) ?? {}, Object.keys(row)), row);
       return serverRows.length !== state[collection].size || !serverRows.every(isOnPhone);
     });
     if (differingCollections.length === 0 && state.unsentCount === 0) return [];
@@ -70,6 +71,12 @@ function checkNoDeletedRowReturns({ server, history }) {
 }
 
 export function listViolations(world) {
-  const checks = [checkConvergence, checkNoEditIsLost, checkNoPhotoIsLost, checkNoDuplicate, checkNoDeletedRowReturns];
+  const checks = [
+    checkConvergence,
+    checkNoEditIsLost,
+    checkNoPhotoIsLost,
+    checkNoDuplicate,
+    checkNoDeletedRowReturns,
+  ];
   return [...new Set(checks.flatMap((check) => check(world)))];
 }

@@ -56,7 +56,8 @@ async function runFaultPhase(world) {
 /** No fault justifies a refused row, so only orphans and exhausted uploads get the landlord's help. */
 async function resolveFailedItems(context) {
   const items = context.state.failedItems.filter(
-    ({ isOrphan, code, row }) => isOrphan || code === "parent_missing" || row.uploadAttemptCount > 5,
+    ({ isOrphan, code, row }) =>
+      isOrphan || code === "parent_missing" || row.uploadAttemptCount > 5,
   );
   if (items.length === 0) return;
   const unit = describeNewRow(context, "units");

@@ -98,7 +98,7 @@ export const AUTHENTICATED_ROUTES = {
   },
   "GET /sync": ({ database, account, params, pageSize }) =>
     listChanges(account, { epoch: database.epoch, since: params.since ?? "", pageSize }),
-  "POST /sync": (request) => ({ ...putRows(request), epoch: request.database.epoch }),
+  "POST /sync": putRows,
   "POST /records/{id}/attachments": ({ account, id, body }) => addAttachment(account, id, body),
   "PUT /attachments/{id}": ({ account, id, body }) => changeAttachmentKind(account, id, body),
   "GET /attachments/{id}"({ account, id }) {
