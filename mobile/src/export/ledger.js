@@ -3,6 +3,8 @@ import { compareByName, compareRecordsNewestFirst } from "../domain/ordering";
 import { isReceipt } from "../domain/taxSummary";
 import { foldText } from "../domain/text";
 
+const ALPHABET = "abcdefghijklmnopqrstuvwxyz";
+
 function getPropertyKey(unit) {
   const addressKey = foldText((unit.address ?? "").replace(/[.,]/g, " "));
   return addressKey ? `address:${addressKey}` : `unit:${unit.id}`;
@@ -71,4 +73,17 @@ export function listEntryFiles(ledger, selectAttachments = getEntryAttachments) 
   return ledger.flatMap((entry) =>
     selectAttachments(entry).map((attachment) => ({ entry, attachment })),
   );
+}
+
+/** Returns "a", "b" and so on when the record has several attachments of this kind, or else "". */
+export function getAttachmentLetter({ entry, attachment }) {
+  const siblings = isReceipt(attachment) ? entry.receipts : entry.photos;
+  if (siblings.length === 1) return "";
+  const index = siblings.indexOf(attachment);
+  // Two offline phones can each add 20 attachments to one record, so "z" is followed by "aa".
+  return ALPHABET[index % ALPHABET.length].repeat(Math.floor(index / ALPHABET.length) + 1);
+}
+
+export function isPdf(attachment) {
+  return attachment.contentType === "application/pdf";
 }

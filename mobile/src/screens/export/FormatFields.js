@@ -1,0 +1,47 @@
+import Divider from "../../components/common/Divider";
+import Surface from "../../components/common/Surface";
+import ChipField from "../../components/fields/ChipField";
+import SwitchField from "../../components/fields/SwitchField";
+import { t } from "../../locales/i18n";
+
+const FORMAT_ICONS = { pdf: "document-text-outline", csv: "grid-outline", zip: "folder-outline" };
+
+export default function FormatFields({ control, format }) {
+  const options = Object.entries(FORMAT_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`export.formats.${value}.name`),
+  }));
+
+  return (
+    <>
+      <ChipField
+        control={control}
+        name="format"
+        label={t("export.format")}
+        hint={t(`export.formats.${format}.hint`)}
+        options={options}
+        isWrapped
+      />
+      {format === "pdf" && (
+        <Surface>
+          <SwitchField
+            control={control}
+            name="withPhotos"
+            label={t("export.photos")}
+            hint={t("export.photosHint")}
+          />
+          <Divider />
+          <SwitchField control={control} name="withNotes" label={t("export.notes")} />
+          <Divider />
+          <SwitchField
+            control={control}
+            name="withAppendix"
+            label={t("export.appendix")}
+            hint={t("export.appendixHint")}
+          />
+        </Surface>
+      )}
+    </>
+  );
+}
