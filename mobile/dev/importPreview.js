@@ -2,9 +2,10 @@
 import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
 import process from "node:process";
+import { DEFAULT_CHOICES } from "../src/import/choices";
 import { assertFileSize } from "../src/import/fileLimits";
 import { ImportFileError } from "../src/import/ImportFileError";
-import { DEFAULT_CHOICES, planImport, readLayouts } from "../src/import/planImport";
+import { planImport, readLayouts } from "../src/import/planImport";
 import { readSpreadsheet } from "../src/import/readSpreadsheet";
 import { t } from "../src/locales/i18n";
 

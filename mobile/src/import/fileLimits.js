@@ -1,13 +1,12 @@
 import { ImportFileError } from "./ImportFileError";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_FILE_MEGABYTES = 10;
 const MAX_UNPACKED_MEGABYTES = 50;
+const MAX_ROW_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 200;
 // Title and header rows are identified only after reading, so a reader allows for them.
 const HEADER_ROW_ALLOWANCE = 500;
-
-export const MAX_FILE_MEGABYTES = 10;
-export const MAX_ROW_COUNT = 20_000;
 
 export function assertFileSize(byteCount) {
   if (byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {

@@ -57,7 +57,8 @@ function partitionShiftedRows({ headers, rows }) {
 
 /**
  * Splits a sheet at every header row. Each table row also gets its `sheetName` and the nearest
- * `heading` above it.
+ * `heading` above it. Its `section` is the nearest heading in an unnamed first column, where
+ * accounting reports put the name of the account.
  *
  * @param {import("./cells").Sheet} sheet
  * @returns {{tables: {headers: string[] | null, rows: object[]}[], skippedRows: object[]}}
@@ -67,6 +68,7 @@ export function findTables(sheet) {
   const tables = [];
   const skippedRows = [];
   let heading = null;
+  let section = null;
 
   for (const sheetRow of sheet.rows) {
     const headers = tableStarts.get(sheetRow);
@@ -75,7 +77,10 @@ export function findTables(sheet) {
 
     const ownHeading = getHeading(sheetRow);
     heading = ownHeading ?? heading;
-    const row = { ...sheetRow, sheetName: sheet.name, heading };
+    if (ownHeading && tables.at(-1)?.headers?.[0] === "" && isFilled(sheetRow.cells[0])) {
+      section = ownHeading;
+    }
+    const row = { ...sheetRow, sheetName: sheet.name, heading, section };
     if (ownHeading) skippedRows.push(createSkippedRow(row, "heading"));
     else if (tables.length === 0) skippedRows.push(createSkippedRow(row, "outsideTable"));
     else tables.at(-1).rows.push(row);

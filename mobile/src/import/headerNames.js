@@ -14,7 +14,7 @@ const HEADER_PATTERNS = mapValues(
     ],
     credit: [
       "credits?( amount)?|deposits?( amount)?|money in|paid in|income|received|inflow|cash in|in",
-      "refunds?( amount)?|refunded",
+      "refunds?( amount)?|refunded|rents?( received)?|rental income",
     ],
     amount: [
       "((total|actual|final|repair|invoice|transaction|expense) )?(amount|amt|costs?)",
@@ -25,7 +25,9 @@ const HEADER_PATTERNS = mapValues(
       "(?!tax|vat|parts?|materials?|labou?r)[a-z ]+ (amount|cost|price)|(amount|cost) [a-z ]+",
     ],
     // Added together when no column holds the whole cost.
-    partialAmount: ["(parts?|materials?|supplies|labou?r|(sales )?tax|vat)( costs?| amount)?"],
+    partialAmount: [
+      "(parts?|materials?|supplies|labou?r|repairs?|maintenance|cleaning|(sales )?tax|vat)( costs?| amount)?",
+    ],
     direction: ["(transaction )?type|debit credit|credit debit|dr cr|income expense|in out"],
     isRefund: ["(is )?refund"],
     taxDeductible: ["(tax )?deductible"],

@@ -1,6 +1,6 @@
 // A source is a unit or contractor as the file spells it. Its target is the row that its records
 // get: `{key, id, name}` for an existing row, or `{key, name, fields}` for one to create.
-import { compact, mapValues, memoize, uniqBy } from "es-toolkit";
+import { compact, memoize, uniqBy } from "es-toolkit";
 import { MAX_TEXT_LENGTH, MAX_UNIT_NAME_LENGTH } from "../domain/limits";
 import { foldText, truncateCodePoints } from "../domain/text";
 
@@ -9,9 +9,9 @@ const PLACEHOLDER_NAME = /^([-–—?]*|n\/a|none|unknown|tbd)$/i;
 /** The value of a merge that leaves the records of a source with no contractor. */
 export const NO_TARGET_KEY = "none";
 
-/** Returns a comparison key that ignores case, accents and all spacing. */
+/** Returns a comparison key that ignores case, accents, spacing and a final period. */
 export function getNameKey(name) {
-  return foldText(name).replaceAll(" ", "");
+  return foldText(name.normalize("NFKC")).replace(/ |\.$/g, "");
 }
 
 export function createExistingTarget({ id, name }) {
@@ -123,10 +123,4 @@ export function createTargetResolver(sources, existingRows, merges) {
     if (!source) return null;
     return targets.has(merges[source.key]) ? targets.get(merges[source.key]) : source.target;
   };
-}
-
-/** Merges a source, together with those already merged into it, so that merges never chain. */
-export function addMerge(merges, sourceKey, targetKey) {
-  const redirectedMerges = mapValues(merges, (key) => (key === sourceKey ? targetKey : key));
-  return { ...redirectedMerges, [sourceKey]: targetKey };
 }

@@ -1,5 +1,6 @@
 import { compact, sortBy, uniq } from "es-toolkit";
 import { sumCents } from "../domain/totals";
+import { getAnswer } from "./choices";
 import { createImportKeyFactory, findDuplicates } from "./duplicates";
 import { createContractorMatcher, createTargetResolver, createUnitMatcher } from "./matchNames";
 import { findExceededLimit, listWarnings } from "./planWarnings";
@@ -9,15 +10,6 @@ import { resolveDates } from "./resolveDates";
 import { resolveUnits } from "./resolveUnits";
 import { createSkippedRow } from "./skippedRows";
 import { summarizeCategories } from "./sourceCategories";
-
-/** What the landlord can change in the review. It is JSON, so an interrupted import can keep it. */
-export const DEFAULT_CHOICES = {
-  fieldsByLayout: {},
-  answers: {},
-  excludedSheetNames: [],
-  categorySelections: {},
-  merges: { units: {}, contractors: {} },
-};
 
 /** The slow stage of planning, which depends on no choice other than `fieldsByLayout`. */
 export function readLayouts(spreadsheet, fieldsByLayout, locale) {
@@ -138,6 +130,13 @@ export function planImport({ spreadsheet, layouts, choices, existing, locale }) 
     else items.push(item);
   }
 
+  const questions = compact([
+    ...layouts.map(createAmountColumnQuestion),
+    ...unitQuestions,
+    dateQuestion,
+    amounts.question,
+  ]);
+
   return {
     items,
     totalCents: sumCents(items.map((item) => item.record)),
@@ -149,12 +148,10 @@ export function planImport({ spreadsheet, layouts, choices, existing, locale }) 
       (row) => spreadsheet.sheetNames.indexOf(row.sheetName),
       "rowNumber",
     ]),
-    questions: compact([
-      ...layouts.map(createAmountColumnQuestion),
-      ...unitQuestions,
-      dateQuestion,
-      amounts.question,
-    ]),
+    // A file that adds nothing needs no answers, but one that was given can still be changed.
+    questions: questions.filter(
+      (question) => items.length > 0 || getAnswer(question, choices) !== undefined,
+    ),
     warnings: listWarnings(layouts, items, existing.currency),
     exceededLimit: findExceededLimit(items, existing),
   };

@@ -7,13 +7,13 @@ import { parseDateCell } from "./parseDateCell";
 import { parseBoolean, parseDirection, parseExpenseType, parseStatus } from "./parseKeywordCell";
 import { createRecordFields } from "./recordFields";
 import { createSkippedRow } from "./skippedRows";
-import { createSourceCategory, getTitleCategory } from "./sourceCategories";
+import { createSourceCategory, refineSourceCategory } from "./sourceCategories";
 
 const TOTAL_WORD = /\b((sub)?totals?|sum|summe|gesamt|balance)\b/i;
 // A dated row is a total only when its title says nothing else: "Total Plumbing" is a contractor.
 const TOTAL_LABEL =
   /^((grand |sub[ -]?|month(ly)? |year(ly)? |annual |\d{4} )?totals?( for .*| \d{4})?:?|(opening|closing|beginning|ending) balance.*)$/i;
-const REFUND_WORD = /\b(refund|return|rebate|reimburse|revers|credit(?! card))/i;
+const REFUND_WORD = /\b(refund|return|rebate|reimburse|revers)/i;
 const SINGLE_YEAR = /^\D*((?:19|20)\d\d)\D*$/;
 const CURRENCY_SYMBOL = /[$€£¥₹]|\b(USD|EUR|GBP|CAD|AUD|NZD|CHF|MXN)\b/;
 const KEYWORD_PARSERS = {
@@ -41,6 +41,7 @@ function createRowReader(layout, fields) {
 
   return {
     getCells,
+    getCostCells: (row) => [...getCells(row, "amount"), ...getCells(row, "partialAmount")],
     getText: (row, field) =>
       getCells(row, field)
         .map(getCellText)
@@ -77,7 +78,7 @@ function sumAmountCells(row, cells, decimalSeparator) {
 }
 
 function readEntry(row, { reader, decimalSeparator, getSourceCategory }) {
-  const amountCells = reader.getCells(row, "amount");
+  const amountCells = reader.getCostCells(row);
   const creditCells = reader.getCells(row, "credit");
   const date = readDate(row, reader);
   const amount = sumAmountCells(row, amountCells, decimalSeparator);
@@ -108,9 +109,10 @@ function readEntry(row, { reader, decimalSeparator, getSourceCategory }) {
       unitName: getText("unit"),
       propertyName: getText("property"),
       contractorName: getText("contractor"),
-      sourceCategory: categoryName
-        ? getSourceCategory(categoryName)
-        : getTitleCategory(fields.title),
+      sourceCategory: refineSourceCategory(
+        getSourceCategory(categoryName || row.section),
+        fields.title,
+      ),
     },
   };
 }
@@ -129,7 +131,7 @@ function listCurrencyMarks(layout, moneyCells) {
 export function readEntries(layout, fields, locale) {
   const reader = createRowReader(layout, fields);
   const moneyCells = layout.rows.flatMap((row) => [
-    ...reader.getCells(row, "amount"),
+    ...reader.getCostCells(row),
     ...reader.getCells(row, "credit"),
   ]);
   const context = {

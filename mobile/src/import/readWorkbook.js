@@ -1,10 +1,12 @@
-import { strFromU8, unzipSync, zipSync } from "fflate";
+import { mapValues, pickBy } from "es-toolkit";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
 import { isFilled, normalizeCellText } from "./cells";
 import { assertReadRowCount, assertUnpackedSize } from "./fileLimits";
 import { ImportFileError } from "./ImportFileError";
 
 const MAX_GRID_CELL_COUNT = 10_000_000;
+const ERROR_CELL_TYPE = / t="e"(?=[^<>]*>)/g;
 const FILLED_CELL_TAG = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
 
 function unzipXmlParts(bytes) {
@@ -24,14 +26,13 @@ function toColumnNumber(letters) {
 }
 
 // read-excel-file cannot stop early, and it allocates the whole rectangle up to the farthest cell.
-function assertGridSize(xmlParts) {
+function assertGridSize(worksheetXmls) {
   let filledRowCount = 0;
   let gridCellCount = 0;
-  for (const [name, bytes] of Object.entries(xmlParts)) {
-    if (!name.includes("worksheets/")) continue;
+  for (const xml of worksheetXmls) {
     const rowNumbers = new Set();
     const columnLetters = new Set();
-    for (const match of strFromU8(bytes).matchAll(FILLED_CELL_TAG)) {
+    for (const match of xml.matchAll(FILLED_CELL_TAG)) {
       columnLetters.add(match[1]);
       rowNumbers.add(match[2]);
       assertReadRowCount(filledRowCount + rowNumbers.size);
@@ -41,6 +42,21 @@ function assertGridSize(xmlParts) {
       Math.max(0, ...rowNumbers) * Math.max(0, ...[...columnLetters].map(toColumnNumber));
   }
   if (gridCellCount > MAX_GRID_CELL_COUNT) throw new ImportFileError("gridTooLarge");
+}
+
+// read-excel-file reads an error such as #REF! as an empty cell, which would be a cost of zero.
+function convertErrorCellsToText(worksheetXml) {
+  return worksheetXml.replace(ERROR_CELL_TYPE, ' t="str"');
+}
+
+function repackWorkbook(bytes) {
+  const parts = unzipXmlParts(bytes);
+  const worksheetParts = pickBy(parts, (_, name) => name.includes("worksheets/"));
+  const worksheetXmls = mapValues(worksheetParts, (part) => strFromU8(part));
+  assertGridSize(Object.values(worksheetXmls));
+  const worksheets = mapValues(worksheetXmls, (xml) => strToU8(convertErrorCellsToText(xml)));
+  // read-excel-file inflates a large part in a Worker, which Hermes lacks, so none is compressed.
+  return zipSync({ ...parts, ...worksheets }, { level: 0 });
 }
 
 function toCell(value) {
@@ -59,10 +75,7 @@ function toSheet({ sheet, data }) {
 /** @returns {Promise<import("./cells").Sheet[]>} */
 export async function readWorkbook(bytes) {
   try {
-    const xmlParts = unzipXmlParts(bytes);
-    assertGridSize(xmlParts);
-    // read-excel-file inflates a large part in a Worker, which Hermes lacks, so none is compressed.
-    const sheets = await readXlsxFile(zipSync(xmlParts, { level: 0 }));
+    const sheets = await readXlsxFile(repackWorkbook(bytes));
     return sheets.map(toSheet);
   } catch (cause) {
     if (cause instanceof ImportFileError) throw cause;

@@ -32,23 +32,27 @@ function findEntriesAbove(entries) {
   return entriesAbove;
 }
 
-function createUnitQuestion(entries, entriesAbove) {
+function createUnitQuestion(includedEntries, entriesAbove) {
+  const entries = includedEntries.filter((entry) => !hasUnit(entry));
   if (entries.length === 0) return undefined;
   const nameSources = ["sheetName", "heading"]
     .map((source) => ({ source, names: uniq(entries.map((entry) => entry.row[source])) }))
     .filter(({ names }) => names.every(isSpecificName))
     // A single heading is the title of the file.
     .filter(({ source, names }) => source === "sheetName" || names.length > 1);
-  const defaultSource = nameSources.find(({ names }) => names.length > 1)?.source;
+  const isSheetPerUnit = nameSources.some(
+    ({ source, names }) => source === "sheetName" && names.length > 1,
+  );
 
   return {
     type: "unit",
     rowNumber: entries[0].row.rowNumber,
     rowCount: entries.length,
+    hasOtherRows: entries.length < includedEntries.length,
     nameSources,
     hasRowAbove: entries.every((entry) => entriesAbove.has(entry)),
-    defaultAnswer: defaultSource
-      ? { source: defaultSource }
+    defaultAnswer: isSheetPerUnit
+      ? { source: "sheetName" }
       : { source: "name", name: t("importing.defaultUnitName") },
   };
 }
@@ -82,10 +86,7 @@ function createSheetQuestion(entries) {
  */
 export function resolveUnits(entries, includedEntries, answers) {
   const entriesAbove = findEntriesAbove(entries);
-  const unitQuestion = createUnitQuestion(
-    includedEntries.filter((entry) => !hasUnit(entry)),
-    entriesAbove,
-  );
+  const unitQuestion = createUnitQuestion(includedEntries, entriesAbove);
   const sheetQuestion = createSheetQuestion(includedEntries);
   const answer = answers.unit ?? unitQuestion?.defaultAnswer ?? { source: "none" };
   const isSheetProperty = sheetQuestion && answers.sheetUnits === "separate";

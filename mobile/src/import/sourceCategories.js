@@ -7,26 +7,17 @@ import { t } from "../locales/i18n";
 const MAINTENANCE_CATEGORY = /repair|maintenance|supplies|improvement|capital exp|capex|cleaning/;
 const UNRELATED_CATEGORY = new RegExp(
   "\\b(rents?|income|revenue|late fees?|deposits?|mortgages?|loans?|interest|principal|escrow|" +
-    "insurance|tax(es)?|utilit(y|ies)|gas (&|and) electric|water (&|and) sewer|recycling|" +
+    "insurance|tax(es)?(?! year)|utilit(y|ies)|gas (&|and) electric|water (&|and) sewer|recycling|" +
     "internet|(tele)?phone|hoa|dues|management|legal|accounting|admin|advertising|travel|" +
     "mileage|commissions?|bank (fees?|charges?)|transfers?|distributions?|contributions?|" +
     "depreciation|credit card|groceries|restaurants?|dining|food|meals|entertainment|payroll)\\b",
 );
-// Narrower than the category words, because "Rent a drain snake" is maintenance.
-const UNRELATED_TITLE =
-  /\b(rents?(?! (an?|the)\b)|mortgage|insurance|property tax(es)?|hoa|security deposit|transfer (to|from))\b/i;
-
-/** @returns {{key: string, name: string, kind: "maintenance" | "unrelated" | "unknown"}} */
-export function createSourceCategory(name) {
-  const foldedName = foldText(name);
-  return { key: `name:${foldedName}`, name, kind: classifyCategoryName(foldedName) };
-}
-
-function classifyCategoryName(foldedName) {
-  if (MAINTENANCE_CATEGORY.test(foldedName)) return "maintenance";
-  if (UNRELATED_CATEGORY.test(foldedName)) return "unrelated";
-  return inferCategory(foldedName) ? "maintenance" : "unknown";
-}
+// Narrower than the category words, because "Rent carpet cleaner" is maintenance.
+const UNRELATED_TITLE = new RegExp(
+  "\\b(rents?(?! [a-z])|rent (payment|income|received|for|from)|mortgage|insurance|" +
+    "property tax(es)?|hoa|security deposit|transfer (to|from))\\b",
+  "i",
+);
 
 function createImpliedCategory(key, kind) {
   return { key, name: t(`importing.impliedCategory.${key}`), kind };
@@ -38,13 +29,31 @@ const getImpliedCategories = once(() => ({
   none: createImpliedCategory("none", "unknown"),
 }));
 
-/** Returns the category of a row for which the file names none. */
-export function getTitleCategory(title) {
+function isMaintenanceText(foldedText) {
+  return MAINTENANCE_CATEGORY.test(foldedText) || inferCategory(foldedText) !== null;
+}
+
+function classifyCategoryName(foldedName) {
+  if (UNRELATED_CATEGORY.test(foldedName) && !MAINTENANCE_CATEGORY.test(foldedName)) {
+    return "unrelated";
+  }
+  return isMaintenanceText(foldedName) ? "maintenance" : "unknown";
+}
+
+/** @returns {{key: string, name: string, kind: "maintenance" | "unrelated" | "unknown"}} */
+export function createSourceCategory(name) {
+  if (!name) return getImpliedCategories().none;
+  const foldedName = foldText(name);
+  return { key: `name:${foldedName}`, name, kind: classifyCategoryName(foldedName) };
+}
+
+/** Lets the title of a row decide when its category says nothing, as "Uncategorized" does. */
+export function refineSourceCategory(sourceCategory, title) {
   const isUnrelated =
+    sourceCategory.kind === "unknown" &&
     UNRELATED_TITLE.test(title) &&
-    !MAINTENANCE_CATEGORY.test(foldText(title)) &&
-    !inferCategory(title);
-  return getImpliedCategories()[isUnrelated ? "unrelated" : "none"];
+    !isMaintenanceText(foldText(title));
+  return isUnrelated ? getImpliedCategories().unrelated : sourceCategory;
 }
 
 /** Returns the category of money received that nothing in its row identifies as a refund. */

@@ -5,26 +5,8 @@ import { isAmount } from "./parseAmountCell";
 import { isWrittenDate, parseDateCell } from "./parseDateCell";
 import { parseBoolean, parseDirection, parseExpenseType, parseStatus } from "./parseKeywordCell";
 
-/** What a column can be used for. Several columns may share a field. */
-export const COLUMN_FIELDS = [
-  "date",
-  "title",
-  "amount",
-  "unit",
-  "property",
-  "contractor",
-  "category",
-  "notes",
-  "status",
-  "expenseType",
-  "taxDeductible",
-  "isRefund",
-  "credit",
-  "direction",
-  "ignored",
-];
-
 const isCost = (cell) => isAmount(cell) && !isWrittenDate(cell);
+const hasValues = (values) => values.length > 0;
 const isMajority = (values, predicate) => values.filter(predicate).length > values.length / 2;
 const isParsedBy = (parse) => (value) => parse(value) !== null;
 
@@ -33,18 +15,17 @@ const isParsedBy = (parse) => (value) => parse(value) !== null;
 const VALUE_CHECKS = {
   date: (values) => values.some(isParsedBy(parseDateCell)),
   isRefund: (values) => values.every(isParsedBy(parseBoolean)),
-  credit: (values) => values.length === 0 || values.some(isCost),
+  credit: (values) => !hasValues(values) || values.some(isCost),
   amount: (values) => values.some(isCost),
-  direction: (values) => values.length > 0 && values.every(isParsedBy(parseDirection)),
+  direction: (values) => hasValues(values) && values.every(isParsedBy(parseDirection)),
   expenseType: (values) => values.every(isParsedBy(parseExpenseType)),
   taxDeductible: (values) => values.some(isParsedBy(parseBoolean)),
   status: (values) => values.some(isParsedBy(parseStatus)),
-  ...Object.fromEntries(
-    ["unit", "property", "contractor", "category", "title"].map((field) => [
-      field,
-      (values) => values.length > 0,
-    ]),
-  ),
+  unit: hasValues,
+  property: hasValues,
+  contractor: hasValues,
+  category: hasValues,
+  title: (values) => hasValues(values) && !isMajority(values, isCost),
 };
 
 /** Our own CSV has derived columns, which would otherwise change the notes in a round trip. */
@@ -89,6 +70,8 @@ export function suggestFields(columns) {
   const listFreeColumns = () => columns.filter((column) => fields[column.index] === "notes");
   const findFreeColumns = (field, checkValues = () => true) =>
     findNamedColumns(listFreeColumns(), field).filter((column) => checkValues(column.values));
+  const hasField = (field) =>
+    fields.includes(field) || (field === "amount" && fields.includes("partialAmount"));
   let amountCandidates = [];
 
   for (const [field, checkValues] of Object.entries(VALUE_CHECKS)) {
@@ -97,28 +80,28 @@ export function suggestFields(columns) {
     if (field === "amount") amountCandidates = candidates;
   }
   assignField(findFreeColumns("subcategory")[0], "category");
-  if (!fields.includes("amount")) {
+  if (!hasField("amount")) {
     const partColumns = findFreeColumns("partialAmount", VALUE_CHECKS.amount);
-    for (const column of partColumns) assignField(column, "amount");
+    for (const column of partColumns) assignField(column, "partialAmount");
   }
   // A named column with no readable value keeps its field, so that each row reports the cause.
   for (const field of ["date", "amount"]) {
-    if (!fields.includes(field)) {
+    if (!hasField(field)) {
       const [column] = findFreeColumns(field);
       if (column && rankHeader(column.header, field) === 0) assignField(column, field);
     }
   }
 
   const freeColumnCount = listFreeColumns().length;
-  if (!fields.includes("date")) {
+  if (!hasField("date")) {
     const holdsDates = (column) => isMajority(column.values, isWrittenDate);
     assignField(listFreeColumns().find(holdsDates), "date");
   }
-  if (!fields.includes("amount")) {
+  if (!hasField("amount")) {
     amountCandidates = listFreeColumns().filter(holdsMoney);
     assignField(amountCandidates[0], "amount");
   }
-  if (!["title", "contractor", "category"].some((field) => fields.includes(field))) {
+  if (!["title", "contractor", "category"].some(hasField)) {
     assignField(maxBy(listFreeColumns().filter(countDistinctTexts), countDistinctTexts), "title");
   }
   return { fields, amountCandidates, isInferred: listFreeColumns().length < freeColumnCount };

@@ -1,3 +1,5 @@
-export const screens = {};
+import Import from "../../screens/import/Import";
+
+export const screens = { Import };
 
 export const formScreens = {};
