@@ -31,7 +31,9 @@ async def add_attachment(
         # Files are written under the lock and before the commit, so a row always has its own
         # files and a concurrent deletion leaves none behind.
         await lock_account(connection, owner_id)
-        known_rows = await load_rows(connection, owner_id, [attachment_id, str(record_id)])
+        known_rows = await load_rows(
+            connection, owner_id, {"attachments": {attachment_id}, "records": {str(record_id)}}
+        )
         stored = known_rows["attachments"].get(attachment_id)
         if stored and (is_tombstone(stored) or await has_all_files(storage, owner_id, stored)):
             return stored

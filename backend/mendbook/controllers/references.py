@@ -3,11 +3,6 @@ from mendbook.database.row_store import RowIndex
 from mendbook.errors import ParentDeletedError, ParentMissingError
 
 
-def get_referenced_ids(collection: str, row: Row) -> list[str]:
-    parent_ids = (row[reference.field_name] for reference in REFERENCES[collection])
-    return [parent_id for parent_id in parent_ids if parent_id]
-
-
 def resolve_references(collection: str, row: Row, known_rows: RowIndex) -> None:
     """Check the references that `row` changes, and clear optional ones to deleted rows."""
     stored = known_rows[collection].get(row["id"], {})

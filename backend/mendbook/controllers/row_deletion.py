@@ -7,10 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mendbook.database.collections import REFERENCES, TABLES, Reference, is_tombstone
 from mendbook.database.revisions import lock_account
-from mendbook.database.row_store import find_child_ids, load_row, load_rows, publish_rows
+from mendbook.database.row_store import (
+    IdsByCollection,
+    find_child_ids,
+    load_row,
+    load_rows,
+    publish_rows,
+)
 from mendbook.services import Services
-
-IdsByCollection = dict[str, set[str]]
 
 
 async def delete_row(services: Services, owner_id: UUID, collection: str, row_id: UUID) -> None:
@@ -60,6 +64,6 @@ async def clear_reference(
 ) -> None:
     # The field keeps its time: on the phone a tie takes the server's value.
     collection = reference.column.table.name
-    rows = (await load_rows(connection, owner_id, row_ids))[collection].values()
+    rows = (await load_rows(connection, owner_id, {collection: row_ids}))[collection].values()
     unlinked_rows = [{**row, reference.field_name: None} for row in rows]
     await publish_rows(connection, owner_id, collection, unlinked_rows)

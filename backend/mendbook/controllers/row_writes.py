@@ -8,11 +8,11 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mendbook.controllers.field_merge import merge_row
-from mendbook.controllers.references import get_referenced_ids, resolve_references
-from mendbook.database.collections import Row, is_tombstone
+from mendbook.controllers.references import resolve_references
+from mendbook.database.collections import REFERENCES, Row, is_tombstone
 from mendbook.database.connections import Database
 from mendbook.database.revisions import reserve_revisions
-from mendbook.database.row_store import RowIndex, count_rows, load_rows, store_rows
+from mendbook.database.row_store import IdsByCollection, RowIndex, count_rows, load_rows, store_rows
 from mendbook.errors import ApiError, LimitExceededError, ValidationFailedError
 from mendbook.limits import MAX_ROW_COUNTS
 from mendbook.schemas.rows import RowInput
@@ -61,9 +61,7 @@ async def write_rows(
 ) -> list[Row | ApiError]:
     """Return the stored row or the error of each input. Parents must precede their children."""
     incoming_rows = [(type(item), item.model_dump(mode="json")) for item in row_inputs]
-    ids: set[str] = set()
-    for schema, row in incoming_rows:
-        ids.update([row["id"]], get_referenced_ids(schema.collection, row))
+    ids = collect_row_and_parent_ids(incoming_rows)
     collections = {row_input.collection for row_input in row_inputs}
 
     async with database.begin() as connection:
@@ -86,6 +84,16 @@ async def write_rows(
             # Cancels the signal, which would make a client resend its rejected rows in a loop.
             await connection.rollback()
     return outcomes
+
+
+def collect_row_and_parent_ids(rows: list[tuple[type[RowInput], Row]]) -> IdsByCollection:
+    ids: IdsByCollection = defaultdict(set)
+    for schema, row in rows:
+        ids[schema.collection].add(row["id"])
+        for reference in REFERENCES[schema.collection]:
+            if parent_id := row[reference.field_name]:
+                ids[reference.parent_collection].add(parent_id)
+    return ids
 
 
 async def count_rows_near_limit(

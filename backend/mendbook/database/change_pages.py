@@ -53,9 +53,8 @@ def select_full_page_end() -> ScalarSelect[Any]:
 def select_json_array(table: Table, end_revision: ColumnElement[int]) -> ScalarSelect[str]:
     changes = union_all(
         select_row_json(table).where(table.c.revision.between(SINCE_REVISION + 1, end_revision)),
-        select_tombstone_json().where(
-            tombstones.c.collection == table.name,
-            tombstones.c.revision.between(SINCE_REVISION + 1, end_revision),
+        select_tombstone_json(table.name).where(
+            tombstones.c.revision.between(SINCE_REVISION + 1, end_revision)
         ),
     ).subquery()
     json_array = func.coalesce(cast(func.json_agg(changes.c.row_json), Text), "[]")

@@ -16,6 +16,7 @@ from sqlalchemy import (
     Table,
     Text,
     Uuid,
+    text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.schema import SchemaItem
@@ -42,7 +43,9 @@ def define_synced_table(name: str, *items: SchemaItem) -> Table:
         Column("id", Uuid, primary_key=True),
         Column("revision", BigInteger, nullable=False),
         *items,
-        Index(None, "owner_id", "revision"),
+        # The predicate holds for every row, but limits the index to queries on revision. With stale
+        # statistics the planner would otherwise use it for id lookups, and scan the whole account.
+        Index(None, "owner_id", "revision", postgresql_where=text("revision IS NOT NULL")),
     )
 
 

@@ -46,9 +46,11 @@ def select_row_json(table: Table) -> Select[Any]:
     )
 
 
-def select_tombstone_json() -> Select[Any]:
+def select_tombstone_json(collection: str) -> Select[Any]:
     tombstone = func.json_build_object("id", tombstones.c.id, "deleted", true(), type_=JSON)
-    return select(tombstone.label("row_json")).where(tombstones.c.owner_id == OWNER_ID)
+    return select(tombstone.label("row_json")).where(
+        tombstones.c.owner_id == OWNER_ID, tombstones.c.collection == collection
+    )
 
 
 def format_column(table_column: Column[Any]) -> ColumnElement[Any]:

@@ -1,9 +1,10 @@
 """Set-based reads and writes of synced rows."""
 
 from collections.abc import Iterable, Iterator
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, select, union_all
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mendbook.database.collections import TABLES, Reference, Row
@@ -11,44 +12,56 @@ from mendbook.database.models import tombstones
 from mendbook.database.revisions import reserve_revisions
 from mendbook.database.row_json import build_upsert, select_row_json, select_tombstone_json
 
+IdsByCollection = dict[str, set[str]]
 # Rows and tombstones by collection, then by id.
 RowIndex = dict[str, dict[str, Row]]
 
-ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False))))
+ID_ARRAY = ARRAY(Uuid(as_uuid=False))
 
-SELECT_BY_IDS = union_all(
-    *(
-        select_row_json(table).add_columns(literal(collection)).where(table.c.id == ANY_ID)
-        for collection, table in TABLES.items()
-    ),
-    select_tombstone_json().add_columns(tombstones.c.collection).where(tombstones.c.id == ANY_ID),
-)
 
+def select_by_ids(collection: str) -> Select[str, Any]:
+    """Select the row, tombstone or NULL for each id in the parameter named `collection`.
+
+    A subquery per id is always a key lookup. For `id = ANY(...)` the planner scans the whole
+    account whenever the statistics predate a large import.
+    """
+    table = TABLES[collection]
+    ids = func.unnest(bindparam(collection, type_=ID_ARRAY)).table_valued("id").render_derived()
+    row = select_row_json(table).where(table.c.id == ids.c.id)
+    tombstone = select_tombstone_json(collection).where(tombstones.c.id == ids.c.id)
+    row_json = func.coalesce(row.scalar_subquery(), tombstone.scalar_subquery())
+    return select(literal(collection), row_json).select_from(ids)
+
+
+SELECT_BY_IDS = union_all(*map(select_by_ids, TABLES))
 UPSERTS = {table.name: build_upsert(table) for table in (*TABLES.values(), tombstones)}
 
 
-async def load_rows(connection: AsyncConnection, owner_id: UUID, ids: Iterable[str]) -> RowIndex:
-    """Load the rows and tombstones of every collection that have one of `ids`."""
+async def load_rows(connection: AsyncConnection, owner_id: UUID, ids: IdsByCollection) -> RowIndex:
+    id_arrays = {collection: list(ids.get(collection, ())) for collection in TABLES}
+    result = await connection.execute(SELECT_BY_IDS, {"owner_id": owner_id, **id_arrays})
     index: RowIndex = {collection: {} for collection in TABLES}
-    result = await connection.execute(SELECT_BY_IDS, {"owner_id": owner_id, "ids": list(ids)})
-    for row, collection in result:
-        index[collection][row["id"]] = row
+    for collection, row in result.all():
+        if row:
+            index[collection][row["id"]] = row
     return index
 
 
 async def load_row(
     connection: AsyncConnection, owner_id: UUID, collection: str, row_id: UUID
 ) -> Row | None:
-    return (await load_rows(connection, owner_id, [str(row_id)]))[collection].get(str(row_id))
+    index = await load_rows(connection, owner_id, {collection: {str(row_id)}})
+    return index[collection].get(str(row_id))
 
 
 async def find_child_ids(
-    connection: AsyncConnection, owner_id: UUID, reference: Reference, parent_ids: Iterable[str]
+    connection: AsyncConnection, owner_id: UUID, reference: Reference, parent_ids: set[str]
 ) -> set[str]:
     table = reference.column.table
-    statement = select(table.c.id).where(table.c.owner_id == owner_id, reference.column == ANY_ID)
-    child_ids = await connection.scalars(statement, {"ids": list(parent_ids)})
-    return {str(child_id) for child_id in child_ids}
+    statement = select(table.c.id).where(
+        table.c.owner_id == owner_id, reference.column == any_(literal(list(parent_ids), ID_ARRAY))
+    )
+    return {str(child_id) for child_id in await connection.scalars(statement)}
 
 
 async def count_rows(connection: AsyncConnection, owner_id: UUID, collection: str) -> int:

@@ -69,7 +69,7 @@ def upgrade() -> None:
         op.f("ix_contractors_owner_id_revision"),
         "contractors",
         ["owner_id", "revision"],
-        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
     op.create_table(
         "sessions",
@@ -81,7 +81,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
-    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"])
     op.create_table(
         "tombstones",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -97,7 +97,7 @@ def upgrade() -> None:
         op.f("ix_tombstones_owner_id_revision"),
         "tombstones",
         ["owner_id", "revision"],
-        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
     op.create_table(
         "units",
@@ -117,7 +117,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("owner_id", "id", name=op.f("pk_units")),
     )
     op.create_index(
-        op.f("ix_units_owner_id_revision"), "units", ["owner_id", "revision"], unique=False
+        op.f("ix_units_owner_id_revision"),
+        "units",
+        ["owner_id", "revision"],
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
     op.create_table(
         "reminders",
@@ -145,9 +148,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("owner_id", "id", name=op.f("pk_reminders")),
     )
     op.create_index(
-        op.f("ix_reminders_owner_id_revision"), "reminders", ["owner_id", "revision"], unique=False
+        op.f("ix_reminders_owner_id_revision"),
+        "reminders",
+        ["owner_id", "revision"],
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
-    op.create_index(op.f("ix_reminders_unit_id"), "reminders", ["unit_id"], unique=False)
+    op.create_index(op.f("ix_reminders_unit_id"), "reminders", ["unit_id"])
     op.create_table(
         "records",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -191,12 +197,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("owner_id", "id", name=op.f("pk_records")),
     )
-    op.create_index(op.f("ix_records_contractor_id"), "records", ["contractor_id"], unique=False)
+    op.create_index(op.f("ix_records_contractor_id"), "records", ["contractor_id"])
     op.create_index(
-        op.f("ix_records_owner_id_revision"), "records", ["owner_id", "revision"], unique=False
+        op.f("ix_records_owner_id_revision"),
+        "records",
+        ["owner_id", "revision"],
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
-    op.create_index(op.f("ix_records_reminder_id"), "records", ["reminder_id"], unique=False)
-    op.create_index(op.f("ix_records_unit_id"), "records", ["unit_id"], unique=False)
+    op.create_index(op.f("ix_records_reminder_id"), "records", ["reminder_id"])
+    op.create_index(op.f("ix_records_unit_id"), "records", ["unit_id"])
     op.create_table(
         "attachments",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -224,9 +233,9 @@ def upgrade() -> None:
         op.f("ix_attachments_owner_id_revision"),
         "attachments",
         ["owner_id", "revision"],
-        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
-    op.create_index(op.f("ix_attachments_record_id"), "attachments", ["record_id"], unique=False)
+    op.create_index(op.f("ix_attachments_record_id"), "attachments", ["record_id"])
     op.execute("INSERT INTO sync_epoch (epoch) VALUES (gen_random_uuid())")
 
 
