@@ -29,6 +29,11 @@ export function PaletteProvider({ children }) {
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }
 
+/** Makes `children` dark whatever the appearance setting. */
+export function DarkPaletteProvider({ children }) {
+  return <PaletteContext value={darkPalette}>{children}</PaletteContext>;
+}
+
 export function usePalette() {
   return useContext(PaletteContext);
 }

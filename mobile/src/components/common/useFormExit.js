@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useFeedback } from "../../context/FeedbackContext";
-import { t } from "../../locales/i18n";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 /**
  * Asks before a form with `hasChanges` is left by any route, including swipe and Android back.
@@ -10,18 +9,11 @@ import { t } from "../../locales/i18n";
  */
 export function useFormExit(hasChanges, onDiscard) {
   const navigation = useNavigation();
-  const { confirm } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const [exit, setExit] = useState(null);
 
   usePreventRemove(hasChanges && !exit, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t("discard.title"),
-      message: t("discard.message"),
-      confirmLabel: t("discard.confirm"),
-      cancelLabel: t("discard.cancel"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDiscard())) return;
     onDiscard?.();
     navigation.dispatch(data.action);
   });

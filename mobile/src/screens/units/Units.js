@@ -20,6 +20,7 @@ import { summarizeUnit } from "../../domain/unitSummary";
 import { t } from "../../locales/i18n";
 import { selectRecordsByUnit, selectReminders, selectUnits } from "../../store/selectors";
 import SyncNotices from "../account/SyncNotices";
+import DraftNotice from "../records/DraftNotice";
 import ArchivedUnits from "./ArchivedUnits";
 import UnitsEmptyState from "./UnitsEmptyState";
 
@@ -75,6 +76,7 @@ export default function Units({ navigation }) {
       onRefresh={syncNow}
     >
       <SyncNotices />
+      <DraftNotice />
       {hasActiveUnits ? (
         <>
           <SummaryPanel>

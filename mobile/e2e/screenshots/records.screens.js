@@ -1,0 +1,152 @@
+import { PORTRAIT_JPEG_PATH, SMALL_JPEG_PATH } from "../support/paths";
+import { expect, test } from "./support/test";
+
+const INVOICE = {
+  name: "Invoice #7 (final).pdf",
+  mimeType: "application/pdf",
+  buffer: Buffer.from("%PDF-1.4\n"),
+};
+
+const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+async function openRecord(page, unitName, title) {
+  await page.getByRole("button", { name: unitName }).click();
+  await page.getByRole("button", { name: title }).click();
+  await expect(page.getByRole("heading", { name: title })).toBeVisible();
+}
+
+test.describe("with sample data", () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.signIn();
+    await phone.loadSampleData();
+  });
+
+  test("Quick Log and the camera", async ({ page, phone, capture }) => {
+    await getButton(page, "Log repair").click();
+    await capture("quick-log-empty");
+
+    await getButton(page, "Leaking faucet").click();
+    await page.getByLabel("Cost").fill("85.50");
+    await getButton(page, "Camera").click();
+    await capture("camera");
+    await getButton(page, "Take picture").click();
+    await expect(getButton(page, "Done")).toBeEnabled();
+    await capture("camera-picture-taken");
+    await capture("camera-large-text", { textScale: 2 });
+    await getButton(page, "Done").click();
+    await page.getByRole("checkbox", { name: "Photo 1 is a receipt" }).click();
+    await capture("quick-log");
+
+    await phone.chooseFiles(getButton(page, "Gallery"), [PORTRAIT_JPEG_PATH]);
+    await expect(getButton(page, "Photo 2")).toBeVisible();
+    await phone.chooseFiles(getButton(page, "PDF"), [INVOICE]);
+    await page.getByRole("button", { name: "Status, notes and tax" }).click();
+    await page.getByRole("switch", { name: "Split between units" }).click();
+    await page.getByRole("checkbox", { name: "Garden Cottage" }).click();
+    await capture("quick-log-split", { height: 2100 });
+    await capture("quick-log-large-text", { height: 2800, textScale: 2 });
+
+    await getButton(page, "Close").click();
+    await capture("quick-log-discard");
+
+    await phone.restart();
+    await capture("units-draft");
+    await page.getByRole("button", { name: "Finish logging" }).click();
+    await capture("quick-log-restored");
+  });
+
+  test("Quick Log errors", async ({ page, phone, capture }) => {
+    await phone.setPermission("camera", "denied");
+    await getButton(page, "Log repair").click();
+    await page.getByLabel("Cost").fill("12abc");
+    await getButton(page, "Camera").click();
+    await page.getByRole("radio", { name: "New" }).click();
+    await page.getByLabel("Contractor's name").fill("city locks");
+    await getButton(page, "Save repair").click();
+    await capture("quick-log-errors", { height: 1300 });
+  });
+
+  test("Record Detail and the viewer", async ({ page, phone, capture }) => {
+    await openRecord(page, "Unit 2B", "Furnace rattles");
+    await capture("record-detail");
+    await capture("record-detail-large-text", { height: 1500, textScale: 2 });
+
+    await phone.setOnline(false);
+    await phone.setPermission("camera", "denied");
+    await getButton(page, "Add receipt").click();
+    await capture("add-receipt");
+    await getButton(page, "Camera").click();
+    await capture("add-receipt-denied");
+    await phone.chooseFiles(getButton(page, "PDF"), [INVOICE]);
+    await expect(page.getByText("Receipt added")).toBeVisible();
+    await expect(page.getByText("Receipt added")).toBeHidden();
+    await capture("record-detail-offline", { height: 1000 });
+
+    await getButton(page, "Receipt 1").click();
+    await capture("viewer");
+    await capture("viewer-large-text", { textScale: 2 });
+    await getButton(page, "Next").click();
+    await capture("viewer-pdf");
+    await getButton(page, "Close").click();
+
+    await getButton(page, "Delete record").click();
+    await capture("record-delete");
+  });
+
+  test("a record deleted on another phone", async ({ page, phone, capture }) => {
+    await openRecord(page, "Unit 2B", "Leaking faucet");
+    await getButton(page, "Edit record").click();
+    await capture("quick-log-edit", { height: 1500 });
+
+    const records = await phone.getAppState("records");
+    const { id } = records.find((record) => record.title === "Leaking faucet");
+    await phone.callAction("deleteRow", "records", id);
+    await capture("quick-log-record-deleted");
+    await getButton(page, "Close").click();
+    await capture("record-detail-deleted");
+  });
+});
+
+test("the longest record, with a failed upload", async ({ page, phone, capture }) => {
+  await phone.signIn();
+  await page.route("**/records/*/attachments", (route) =>
+    route.fulfill({
+      status: 413,
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { code: "too_large", message: "The upload is too large" },
+    }),
+  );
+  const unit = await phone.saveRow("units", { name: "Upper floor ".repeat(5).trim() });
+  const contractor = await phone.saveRow("contractors", { name: "Northside ".repeat(20).trim() });
+  const record = await phone.saveRow("records", {
+    unitId: unit.id,
+    contractorId: contractor.id,
+    title: "Storm damage repair ".repeat(5).trim(),
+    date: "2026-12-03",
+    costCents: 1_000_000_000,
+    isRefund: true,
+    expenseType: "improvement",
+    taxDeductible: false,
+  });
+  await phone.addAttachment(record.id, { filePath: SMALL_JPEG_PATH });
+
+  await openRecord(page, "Upper floor", "Storm damage");
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await capture("record-detail-longest-failed", { height: 1100 });
+});
+
+test("a photo that is unavailable offline", async ({ page, phone, openPhone, capture }) => {
+  const otherPhone = await openPhone();
+  const email = await otherPhone.signIn();
+  const unit = await otherPhone.saveRow("units", { name: "Unit 2B" });
+  const fields = { unitId: unit.id, title: "Leaking faucet", date: "2026-12-03" };
+  await otherPhone.addAttachment((await otherPhone.saveRow("records", fields)).id);
+  await otherPhone.waitForSync();
+  await phone.signIn(email);
+  await phone.setOnline(false);
+
+  await openRecord(page, "Unit 2B", "Leaking faucet");
+  await capture("record-detail-photo-unavailable");
+  await getButton(page, "Photo 1").click();
+  await capture("viewer-unavailable");
+});

@@ -1,0 +1,18 @@
+import { StyleSheet } from "react-native";
+import { radius } from "../../styles/tokens";
+
+/** The tinted square shared by the cells of a TileGrid. */
+export const createTileStyles = (palette) =>
+  StyleSheet.create({
+    tile: {
+      aspectRatio: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      gap: 2,
+      padding: 4,
+      borderRadius: radius.field,
+      overflow: "hidden",
+      backgroundColor: palette.brandTint,
+    },
+    label: { maxWidth: "100%", textAlign: "center" },
+  });

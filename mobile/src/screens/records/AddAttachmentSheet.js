@@ -1,0 +1,52 @@
+import { ActivityIndicator } from "react-native";
+import AttachmentErrorNotice from "../../components/attachments/AttachmentErrorNotice";
+import ListRow from "../../components/common/ListRow";
+import Sheet from "../../components/common/Sheet";
+import { useDevice } from "../../context/DeviceContext";
+import { useFeedback } from "../../context/FeedbackContext";
+import { usePalette } from "../../context/PaletteContext";
+import { t } from "../../locales/i18n";
+import { SOURCE_ICONS, useAttachmentPicker } from "./useAttachmentPicker";
+
+const SOURCES_BY_KIND = { photo: ["camera", "gallery"], receipt: ["camera", "gallery", "pdf"] };
+
+/**
+ * Adds attachments of `kind` to a saved record. It stays open until the system picker resolves,
+ * because iOS drops a picker that is presented while a sheet closes.
+ */
+export default function AddAttachmentSheet({ recordId, kind, onClose }) {
+  const { haptics } = useDevice();
+  const { showToast } = useFeedback();
+  const { brandForeground } = usePalette();
+  const { pickFrom, busySource, errorCode } = useAttachmentPicker({ recordId, isDraft: false });
+
+  async function addFrom(source) {
+    const result = await pickFrom(source, kind);
+    const count = result.addedCount ?? 0;
+    if (count > 0) {
+      haptics.notifySuccess();
+      showToast({ message: t(`attachments.added.${kind}`, { count }) });
+    }
+    if (result.isCameraOpen || (count > 0 && !result.errorCode)) onClose();
+  }
+
+  return (
+    <Sheet title={t(`attachments.add.${kind}`)} onClose={onClose}>
+      {errorCode && <AttachmentErrorNotice errorCode={errorCode} />}
+      {SOURCES_BY_KIND[kind].map((source) => (
+        <ListRow
+          key={source}
+          aria-label={t(`attachments.source.${source}`)}
+          aria-busy={source === busySource}
+          icon={SOURCE_ICONS[source]}
+          title={t(`attachments.source.${source}`)}
+          subtitle={t(`attachments.sourceHint.${source}`)}
+          trailing={
+            source === busySource ? <ActivityIndicator color={brandForeground} aria-hidden /> : null
+          }
+          onPress={() => addFrom(source)}
+        />
+      ))}
+    </Sheet>
+  );
+}
