@@ -33,6 +33,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: ["<rootDir>/test/**/*.test.js"],
       testPathIgnorePatterns: [`<rootDir>/test/${PLATFORM_TEST_DIRECTORIES}/`],
+      transformIgnorePatterns: ["/node_modules/(?!get-port/)"],
     },
     createPlatformProject("ios"),
     createPlatformProject("android"),

@@ -4,12 +4,14 @@ import { getOriginalPath, PDF_CONTENT_TYPE } from "../sync/attachmentPaths";
 import { createStoreError } from "./storeError";
 
 const PDF_SIGNATURE = "%PDF-";
+// PDF readers accept the signature anywhere in this many leading bytes.
+const PDF_HEADER_BYTES = 1024;
 
 /** The server decides a file's type by its content, and would refuse the upload much later. */
 async function assertPdfSignature(files, path) {
   const bytes = await files.readBytes(files.getUri(path));
-  if (String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length)) !== PDF_SIGNATURE) {
-    throw new Error(`The file does not start with ${PDF_SIGNATURE}: path=${path}`);
+  if (!String.fromCharCode(...bytes.subarray(0, PDF_HEADER_BYTES)).includes(PDF_SIGNATURE)) {
+    throw new Error(`The file has no PDF signature: path=${path}`);
   }
 }
 

@@ -1,5 +1,5 @@
 // One account's rows on the in-memory server. An account is plain data, so a backup is a clone.
-import { pick } from "es-toolkit";
+import { omitBy, pick } from "es-toolkit";
 import {
   MAX_ATTACHMENT_COUNT,
   MAX_COST_CENTS,
@@ -96,6 +96,7 @@ export function putRow(account, collection, body) {
     if (!target) throw new ApiError(409, "parent_missing");
     if (target.deleted) row[link.field] = null;
   }
+  row.fieldUpdatedAt = omitBy(row.fieldUpdatedAt, (time) => time === row.createdAt);
   return storeRow(account, collection, row);
 }
 

@@ -12,6 +12,8 @@ import {
   putRow,
 } from "./inMemoryServerAccount";
 
+const MAX_BATCH_SIZE = 500;
+
 const normalizeEmail = (email) => email.trim().toLowerCase();
 
 export function findAccount(database, email) {
@@ -44,6 +46,7 @@ function createSession(database, email, currency = "USD") {
 }
 
 function putRows({ account, body }) {
+  if (Object.values(body).flat().length > MAX_BATCH_SIZE) throw new ApiError(422, "limit_exceeded");
   const response = { errors: [] };
   for (const collection of ROW_COLLECTIONS) {
     response[collection] = [];

@@ -29,3 +29,13 @@ export async function addAttachment(phone, record, source) {
   const staged = await stagePhoto(phone, source);
   return phone.store.getState().saveRow("attachments", { ...staged, recordId: record.id });
 }
+
+export function addRecords(store, unit, recordCount) {
+  const { saveRows, today } = store.getState();
+  const fields = { unitId: unit.id, title: "Repair", date: today };
+  return saveRows(Array(recordCount).fill({ collection: "records", fields }));
+}
+
+export function editRecord({ store }, { id }, fields) {
+  return store.getState().saveRow("records", { id, ...fields });
+}
