@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -72,8 +71,6 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def run_services(app: FastAPI) -> AsyncIterator[None]:
     services: Services = app.state.services
-    async with asyncio.TaskGroup() as tasks:
-        listener_task = tasks.create_task(services.change_listener.run())
+    async with services.change_listener.run():
         yield
-        listener_task.cancel()
     await services.database.close()

@@ -14,6 +14,7 @@ from mendbook.limits import MAX_IMAGE_PIXEL_COUNT
 
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 80
+MAX_JPEG_EDGE = 65_500
 THUMBNAIL_EDGE = 400
 PDF_SIGNATURE = b"%PDF-"
 # PDF readers accept the signature anywhere in this many leading bytes.
@@ -60,6 +61,8 @@ def convert_image(image: Image.Image) -> Media:
     pixel_count = image.width * image.height
     if pixel_count > MAX_IMAGE_PIXEL_COUNT:
         raise TooLargeError(f"pixel_count={pixel_count} exceeds {MAX_IMAGE_PIXEL_COUNT}")
+    if max(image.size) > MAX_JPEG_EDGE:
+        raise TooLargeError(f"size={image.size} has an edge over {MAX_JPEG_EDGE} pixels")
 
     ImageOps.exif_transpose(image, in_place=True)
     color_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None

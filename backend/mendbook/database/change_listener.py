@@ -2,8 +2,8 @@
 
 import asyncio
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
 import asyncpg
@@ -22,6 +22,7 @@ class ChangeListener:
     def __init__(self, database: Database) -> None:
         self._database = database
         self._events_by_owner: dict[str, set[asyncio.Event]] = {}
+        self._first_attempt_finished = asyncio.Event()
 
     @contextmanager
     def subscribe(self, owner_id: UUID) -> Iterator[asyncio.Event]:
@@ -36,13 +37,22 @@ class ChangeListener:
             if not events:
                 del self._events_by_owner[str(owner_id)]
 
-    async def run(self) -> None:
-        """Listen until cancelled, reconnecting after every failure."""
+    @asynccontextmanager
+    async def run(self) -> AsyncIterator[None]:
+        """Listen during the block, which starts once the first connection opens or fails."""
+        async with asyncio.TaskGroup() as tasks:
+            task = tasks.create_task(self._listen_with_reconnection())
+            await self._first_attempt_finished.wait()
+            yield
+            task.cancel()
+
+    async def _listen_with_reconnection(self) -> None:
         while True:
             try:
                 await self._listen()
             except Exception as error:
                 logger.warning("No LISTEN connection (%s); reconnecting", type(error).__name__)
+            self._first_attempt_finished.set()
             # Whatever ended this connection has probably ended the pooled ones too.
             await self._database.close()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
@@ -53,6 +63,7 @@ class ChangeListener:
             terminated = asyncio.Event()
             connection.add_termination_listener(lambda _connection: terminated.set())
             await connection.add_listener(CHANGE_CHANNEL, self._handle_notification)
+            self._first_attempt_finished.set()
             # Notifications sent while there was no connection are lost.
             for owner_id in self._events_by_owner:
                 self._signal_subscribers(owner_id)

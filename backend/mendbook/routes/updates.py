@@ -6,12 +6,13 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import BaseModel, ValidationError
 
-from mendbook.controllers.sessions import authenticate_token
+from mendbook.controllers.sessions import authenticate_token, decode_token
 from mendbook.errors import UnauthorizedError
 from mendbook.routes.dependencies import AppServices
 from mendbook.routes.error_handling import classify_error
 from mendbook.services import Services
 
+PULL_SIGNAL = {"type": "pull"}
 TOKEN_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
 
@@ -52,14 +53,17 @@ async def serve_client(websocket: WebSocket, services: Services, first_message: 
 
 
 async def send_signals(websocket: WebSocket, services: Services, token: str) -> None:
-    caller = await authenticate_token(services, token)
-    with services.change_listener.subscribe(caller.user.id) as changed:
+    user_id, _session_id = decode_token(services.settings, token)
+    # Subscribing first means that no change, such as a sign-out, can follow the check unnoticed.
+    with services.change_listener.subscribe(user_id) as changed:
+        await authenticate_token(services, token)
+        await websocket.send_json(PULL_SIGNAL)
         while True:
-            # A revoked session gets this last signal, so that its pull receives the 401.
-            await websocket.send_json({"type": "pull"})
-            await authenticate_token(services, token)
             await changed.wait()
             changed.clear()
+            # A revoked session gets this last signal, so that its pull receives the 401.
+            await websocket.send_json(PULL_SIGNAL)
+            await authenticate_token(services, token)
 
 
 async def close_socket(websocket: WebSocket, code: int, reason: str = "") -> None:

@@ -1,0 +1,46 @@
+from contextlib import ExitStack
+
+import pytest
+
+from tests.support.servers import create_migrated_database, run_server
+
+
+@pytest.fixture(scope="session")
+def server(tmp_path_factory):
+    """The server that most tests share. Each test uses accounts of its own."""
+    with (
+        create_migrated_database() as database_url,
+        run_server(database_url, tmp_path_factory.mktemp("media")) as shared_server,
+    ):
+        yield shared_server
+
+
+@pytest.fixture
+def database_url():
+    """A migrated database that only this test uses."""
+    with create_migrated_database() as url:
+        yield url
+
+
+@pytest.fixture
+def start_server(database_url, tmp_path):
+    """Starts an application instance on this test's own database and media directory."""
+    with ExitStack() as servers:
+        yield lambda **settings: servers.enter_context(
+            run_server(database_url, tmp_path / "media", **settings)
+        )
+
+
+@pytest.fixture
+def phone(server):
+    return server.sign_in()
+
+
+@pytest.fixture
+def unit(phone):
+    return phone.create_row("units")
+
+
+@pytest.fixture
+def record(phone, unit):
+    return phone.create_row("records", unitId=unit["id"])

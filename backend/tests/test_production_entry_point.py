@@ -1,0 +1,100 @@
+"""Runs `uvicorn mendbook.main:app` as a process, with a real SMTP server."""
+
+import json
+import re
+import sys
+from contextlib import ExitStack
+from email import message_from_string
+
+import pytest
+
+from dev.settings import create_dev_environment
+from tests.support.processes import run_python, start_process
+from tests.support.responses import get_error
+from tests.support.servers import open_listening_socket
+
+EMAIL = "dana@example.com"
+
+
+@pytest.fixture
+def smtp_server():
+    with start_process(["node", "tests/support/smtpServer.mjs"]) as process:
+        yield process
+
+
+@pytest.fixture
+def start_production_server(database_url, tmp_path, smtp_server):
+    environment = create_dev_environment(database_url, tmp_path, "https://example.com") | {
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_PORT": smtp_server.stdout.readline().strip(),
+        "SMTP_SECURITY": "none",
+        "SMTP_USERNAME": "mendbook",
+        "SMTP_PASSWORD": "smtp password",
+    }
+
+    def start_uvicorn(**overrides):
+        listening_socket, http = resources.enter_context(open_listening_socket())
+        descriptor = listening_socket.fileno()
+        command = [sys.executable, "-m", "uvicorn", "mendbook.main:app", f"--fd={descriptor}"]
+        process = start_process(command, environment | overrides, pass_fds=[descriptor])
+        return resources.enter_context(process), http
+
+    with ExitStack() as resources:
+        yield start_uvicorn
+
+
+def sign_in_by_email(http, smtp_server):
+    """Return the delivered message, the code in its body, and the response to that code."""
+    http.post("/auth/email/start", json={"email": EMAIL}).raise_for_status()
+    message = json.loads(smtp_server.stdout.readline())
+    [code] = re.findall(r"\d{6}", message_from_string(message["content"]).get_payload())
+    return message, code, http.post("/auth/email/verify", json={"email": EMAIL, "code": code})
+
+
+def test_code_delivered_over_smtp_signs_in(start_production_server, smtp_server):
+    _, http = start_production_server()
+
+    message, _, response = sign_in_by_email(http, smtp_server)
+
+    assert message["recipients"] == [EMAIL]
+    assert response.json()["user"]["email"] == EMAIL
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [{"SMTP_PASSWORD": "wrong"}, {"SMTP_SECURITY": "starttls"}],
+    ids=["wrong password", "server without TLS"],
+)
+def test_smtp_failure_gives_503(start_production_server, overrides):
+    _, http = start_production_server(**overrides)
+
+    response = http.post("/auth/email/start", json={"email": EMAIL})
+
+    assert get_error(response) == (503, "mail_unavailable")
+
+
+def test_log_has_no_address_code_token_or_query_string(start_production_server, smtp_server):
+    process, http = start_production_server()
+    _, code, response = sign_in_by_email(http, smtp_server)
+    token = response.json()["token"]
+    http.get("/sync?since=private", headers={"Authorization": f"Bearer {token}"})
+
+    process.terminate()
+    log = process.stdout.read()
+
+    assert "GET /sync HTTP" in log
+    assert [secret for secret in (EMAIL, code, token, "private") if secret in log] == []
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("SESSION_SECRET", "short secret"), ("MEDIA_ENCRYPTION_KEY", "c2hvcnQga2V5")],
+)
+def test_invalid_secret_stops_startup_without_being_printed(tmp_path, name, value):
+    environment = create_dev_environment("postgresql:///unused", tmp_path, "https://example.com")
+
+    exit_code, output = run_python(["-m", "mendbook.main"], environment | {name: value})
+
+    assert exit_code == 1
+    assert output.startswith(f"Invalid environment variables. {name}: ")
+    assert value not in output
