@@ -1,4 +1,5 @@
 import RecordList from "../../screens/records/RecordList";
+import MissingReceipts from "../../screens/spending/MissingReceipts";
 
-export const screens = { RecordList };
+export const screens = { MissingReceipts, RecordList };
 export const formScreens = {};
