@@ -10,7 +10,10 @@ export async function renderApp({ device }) {
 /** Waits for the control with `role` and `name`, presses it, and flushes the resulting updates. */
 export async function pressControl(name, role = "button") {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // The handler's own promise is not awaited: it can stay pending until a dialog is answered.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 /** Replaces the text of the field with `label`. */

@@ -1,0 +1,91 @@
+import { screen } from "@testing-library/react-native";
+import { createSignedInStore } from "../support/createSignedInStore";
+import { enterText, pressControl, renderApp } from "../support/renderApp";
+import { addContractor, addRecord, addUnit } from "../support/sampleRows";
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createSignedInStore();
+  const unit = await addUnit(phone.store);
+  const { id: contractorId } = await addContractor(phone.store, { phone: "(555) 010-0199" });
+  await addRecord(phone.store, unit, {
+    title: "Faucet",
+    category: "plumbing",
+    costCents: 10000,
+    contractorId,
+  });
+  await addRecord(phone.store, unit, { title: "Doormat", costCents: 5000, taxDeductible: false });
+  await addRecord(phone.store, unit, {
+    title: "Drain",
+    date: "2026-05-01",
+    costCents: 3000,
+    contractorId,
+  });
+  await renderApp(phone);
+});
+
+describe("Spending", () => {
+  beforeEach(() => pressControl("Spending", "tab"));
+
+  test("compares the year with the previous one", () => {
+    expect(screen.getByText("$120.00 more than 2026")).toBeOnTheScreen();
+  });
+
+  test("steps to the previous year", async () => {
+    await pressControl("Previous year");
+
+    expect(screen.getByRole("button", { name: "May" })).toHaveTextContent(/\$30\.00/);
+  });
+
+  test("opens the records behind a row", async () => {
+    await pressControl("Plumbing");
+
+    expect(screen.getByText("Faucet")).toBeOnTheScreen();
+    expect(screen.queryByText("Doormat")).toBeNull();
+  });
+
+  test("counts only deductible records in the tax summary", async () => {
+    await pressControl("Tax summary", "switch");
+
+    expect(screen.getByRole("button", { name: "Repairs" })).toHaveTextContent(/\$100\.00/);
+  });
+});
+
+describe("Contractors", () => {
+  beforeEach(() => pressControl("Contractors"));
+
+  test("lists the total paid", () => {
+    expect(screen.getByRole("button", { name: "Ortiz Plumbing" })).toHaveTextContent(/\$130\.00/);
+  });
+
+  test("totals a contractor's jobs by year", async () => {
+    await pressControl("Ortiz Plumbing");
+
+    expect(screen.getByRole("button", { name: "2026" })).toHaveTextContent(/\$30\.00/);
+  });
+
+  test("calls a contractor", async () => {
+    await pressControl("Ortiz Plumbing");
+    await pressControl("Call");
+
+    expect(phone.device.linkOpener.openedUrls).toEqual(["tel:5550100199"]);
+  });
+
+  test("adds a contractor", async () => {
+    await pressControl("Add contractor");
+    await enterText("Name", "City Locks");
+    await pressControl("Save contractor");
+
+    expect(await screen.findByRole("button", { name: "City Locks" })).toBeOnTheScreen();
+  });
+
+  test("rejects a malformed email beside its field", async () => {
+    await pressControl("Ortiz Plumbing");
+    await pressControl("Edit contractor");
+    await enterText("Email", "ortiz@");
+    await pressControl("Save contractor");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/Enter an email address/);
+  });
+});
