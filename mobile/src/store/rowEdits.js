@@ -1,8 +1,14 @@
 // The landlord's edits, each applied to a transaction of the replica.
-import { isUndefined, omitBy, pick, pickBy, union } from "es-toolkit";
+import { isUndefined, omitBy, pick, pickBy } from "es-toolkit";
 import { ROW_DEFAULTS } from "../domain/rowDefaults";
 import { COLLECTIONS, EDITABLE_FIELDS, PARENTS } from "../sync/collections";
-import { clearFailure, createTombstone, isLive, isUnsent } from "../sync/rowStatus";
+import {
+  addPreviousUnitId,
+  clearFailure,
+  createTombstone,
+  isLive,
+  isUnsent,
+} from "../sync/rowStatus";
 import { createStoreError } from "./storeError";
 
 const STAGED_FIELDS = ["recordId", "kind", "contentType", "localUri", "width", "height", "bytes"];
@@ -41,7 +47,7 @@ function editRow(collection, row, fields, now) {
 
   editedRow.fieldUpdatedAt = { ...row.fieldUpdatedAt };
   for (const field of Object.keys(changes)) editedRow.fieldUpdatedAt[field] = updatedAt;
-  if (changes.unitId) editedRow.previousUnitIds = union(row.previousUnitIds ?? [], [row.unitId]);
+  if (changes.unitId) editedRow.previousUnitIds = addPreviousUnitId(row, row.unitId);
   return editedRow;
 }
 

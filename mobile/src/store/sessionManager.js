@@ -124,7 +124,8 @@ export function createSessionManager({ device, set, get }) {
     /** @param credentials The `{token, user}` of a sign-in response. */
     beginSession: (credentials) =>
       runExclusively(async () => {
-        if (activeSession) await closeSession();
+        // A late response to an earlier sign-in attempt must not replace the open session.
+        if (activeSession) return;
         openSession({ ...(await activateUser(device, credentials)), token: credentials.token });
       }),
 

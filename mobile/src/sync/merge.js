@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
 import { EDITABLE_FIELDS } from "./collections";
-import { clearFailure, createTombstone } from "./rowStatus";
+import { addPreviousUnitId, clearFailure, createTombstone } from "./rowStatus";
 
 function getFieldTimestamp(row, field) {
   return row.fieldUpdatedAt[field] ?? row.createdAt;
@@ -22,6 +22,7 @@ function mergeFields(collection, localRow, serverRow) {
     row.fieldUpdatedAt = { ...row.fieldUpdatedAt, [field]: timestamp };
     row.syncState = "pending";
     if (timestamp > row.updatedAt) row.updatedAt = timestamp;
+    if (field === "unitId") row.previousUnitIds = addPreviousUnitId(localRow, serverRow.unitId);
   }
   return row;
 }

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit";
+import { chunk, without } from "es-toolkit";
 import { deleteRemoteRow } from "../services/rowService";
 import { COLLECTIONS, ROW_COLLECTIONS } from "./collections";
 import { createTombstone } from "./rowStatus";
@@ -7,8 +7,8 @@ const CONCURRENT_REQUEST_COUNT = 6;
 
 /** The server's cascade would delete a row whose move out of the unit has not arrived yet. */
 function listUnitIdsWithUnsentMoves(replica) {
-  return ROW_COLLECTIONS.flatMap((collection) => replica.listUnsent(collection)).flatMap(
-    (row) => row.previousUnitIds ?? [],
+  return ROW_COLLECTIONS.flatMap((collection) => replica.listUnsent(collection)).flatMap((row) =>
+    without(row.previousUnitIds ?? [], row.unitId),
   );
 }
 

@@ -1,4 +1,5 @@
 // A `reader` is the replica or one of its transactions: anything with `get(collection, id)`.
+import { union } from "es-toolkit";
 import { PARENTS, REFERENCES } from "./collections";
 
 export function createTombstone(id, syncState) {
@@ -40,6 +41,11 @@ export function isBlocked(reader, collection, row) {
     const target = getReferencedRow(reader, row, reference);
     return isLive(target) && !target.isOnServer && isBlocked(reader, reference.collection, target);
   });
+}
+
+/** `previousUnitIds` lists the units in which the server may have a row with an unsent move. */
+export function addPreviousUnitId(row, unitId) {
+  return union(row.previousUnitIds ?? [], [unitId]);
 }
 
 /** Returns `row` with any failure cleared, so that it is sent again. */

@@ -83,6 +83,19 @@ describe("sign-in", () => {
     });
   });
 
+  test("ignores a late response to an earlier attempt", async () => {
+    const phone = await createSignedOutPhone();
+    const heldResponse = holdNextResponse(phone.server, /verify/);
+    const earlierAttempt = signIn(phone, OTHER_EMAIL);
+    const sendResponse = await heldResponse;
+    await signIn(phone);
+
+    sendResponse();
+    await earlierAttempt;
+
+    expect(phone.store.getState().user.email).toBe(TEST_EMAIL);
+  });
+
   test("registers the background task", async () => {
     const { device } = await createSignedInStore();
 

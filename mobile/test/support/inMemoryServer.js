@@ -11,6 +11,7 @@ import { createInMemoryTransport } from "./inMemoryServerTransport";
 
 export const TEST_EMAIL = "landlord@example.com";
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+const JSON_HEADERS = { "content-type": "application/json" };
 
 const ROUTES = Object.entries({ ...PUBLIC_ROUTES, ...AUTHENTICATED_ROUTES }).map(
   ([template, handle]) => ({
@@ -26,7 +27,7 @@ export function createErrorResponse(status, code, headers) {
 
 function toResponse(result) {
   if (result === undefined) return { status: 204 };
-  if (!result.file) return { status: 200, body: result };
+  if (!result.file) return { status: 200, headers: JSON_HEADERS, body: result };
   return { status: 200, headers: { "content-type": result.contentType }, body: result.file };
 }
 
@@ -76,7 +77,7 @@ export function createInMemoryServer({ providers = [], pageSize = 1000 } = {}) {
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { status, code, message, fields } = error;
-      return { status, body: { code, message, fields } };
+      return { status, headers: JSON_HEADERS, body: { code, message, fields } };
     }
   }
 

@@ -95,8 +95,10 @@ test("does not restore a deleted record from a late response", async () => {
 
 test("keeps a record that is moved out of a unit and the unit deleted during a push", async () => {
   const { phone, store, server, unit, record } = await createPhoneWithRecord();
-  const heldResponse = holdNextResponse(server, /^PUT/);
   const newUnit = await addUnit(store);
+  await syncPhones(phone);
+  const heldResponse = holdNextResponse(server, /^PUT/);
+  await editRecord(phone, record, { title: "Edited" });
   const sendResponse = await heldResponse;
   await editRecord(phone, record, { unitId: newUnit.id });
   await store.getState().deleteRow("units", unit.id);
