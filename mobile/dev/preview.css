@@ -80,7 +80,6 @@ textarea {
 .dev-panel {
   padding: 18px;
   overflow-y: auto;
-  overflow-wrap: anywhere;
   accent-color: #7c3aed;
 }
 .dev-panel section {
@@ -91,6 +90,7 @@ textarea {
 .dev-panel :is(h1, h2, p) {
   flex: 1;
   margin: 0;
+  overflow-wrap: anywhere;
 }
 .dev-panel h1 {
   font-size: 18px;
@@ -105,6 +105,7 @@ textarea {
   user-select: all;
 }
 .dev-panel :is(button, select, input) {
+  min-width: 0;
   padding: 5px 8px;
   border: 1px solid #9a8cb3;
   border-radius: 8px;

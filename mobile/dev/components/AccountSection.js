@@ -1,19 +1,19 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-const CODE_POLL_INTERVAL_MS = 1000;
-
-function useSignInCode(controls, isEnabled) {
+/** Returns the code that the server sent for the app's latest sign-in request. */
+function useSignInCode(controls) {
   const [signInCode, setSignInCode] = useState(null);
 
   useEffect(() => {
-    if (!isEnabled) return undefined;
-    const poll = setInterval(
-      () => controls.fetchSignInCode().then(setSignInCode, () => setSignInCode(null)),
-      CODE_POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(poll);
-  }, [controls, isEnabled]);
+    const requestObserver = new PerformanceObserver((requests) => {
+      if (requests.getEntries().some(({ name }) => name.endsWith("/auth/email/start"))) {
+        controls.fetchSignInCode().then(setSignInCode, () => setSignInCode(null));
+      }
+    });
+    requestObserver.observe({ type: "resource", buffered: true });
+    return () => requestObserver.disconnect();
+  }, [controls]);
 
   return signInCode;
 }
@@ -21,7 +21,7 @@ function useSignInCode(controls, isEnabled) {
 export default function AccountSection({ controls }) {
   const isSignedIn = useStore(controls.appStore, (state) => state.status === "signedIn");
   const hasUnits = useStore(controls.appStore, (state) => state.units.size > 0);
-  const signInCode = useSignInCode(controls, !isSignedIn);
+  const signInCode = useSignInCode(controls);
   const [isLoading, setIsLoading] = useState(false);
 
   function loadSampleData() {
