@@ -50,6 +50,13 @@ def test_gps_and_other_metadata_are_removed(convert_file, size):
     assert b"location" not in content
 
 
+def test_photo_with_a_malformed_exif_tag_is_stored_upright(convert_file):
+    # Gives the text value of GPSMapDatum the number of GPSAltitude, a numeric tag.
+    photo = create_portrait_photo().replace(b"\x00\x12\x00\x02", b"\x00\x06\x00\x02")
+
+    assert decode_image(convert_file(photo)).size == (60, 80)
+
+
 @pytest.mark.parametrize(("size", "expected"), [("full", (800, 600)), ("thumbnail", (400, 300))])
 def test_only_the_thumbnail_is_resized(convert_file, size, expected):
     assert decode_image(convert_file(create_image_file((800, 600)), size)).size == expected

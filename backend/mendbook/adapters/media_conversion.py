@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from mendbook.adapters.media_storage import FileSize
 from mendbook.errors import TooLargeError, UnsupportedFileError
@@ -64,7 +64,7 @@ def convert_image(image: Image.Image) -> Media:
     if max(image.size) > MAX_JPEG_EDGE:
         raise TooLargeError(f"size={image.size} has an edge over {MAX_JPEG_EDGE} pixels")
 
-    ImageOps.exif_transpose(image, in_place=True)
+    apply_orientation(image)
     color_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
     image = convert_to_rgb(image)
     image.info.clear()
@@ -73,6 +73,14 @@ def convert_image(image: Image.Image) -> Media:
     image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE))
     files["thumbnail"] = encode_jpeg(image, color_profile)
     return Media("image/jpeg", files, width, height)
+
+
+def apply_orientation(image: Image.Image) -> None:
+    # exif_transpose serialises the other tags again, and raises if one of them is malformed.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:
