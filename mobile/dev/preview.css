@@ -181,6 +181,6 @@ textarea {
 }
 .date-picker [aria-pressed="true"] {
   background: var(--accent);
-  color: Canvas;
+  color: white;
   font-weight: 700;
 }

@@ -151,7 +151,7 @@ export class Phone {
     await fileChooser.setFiles(files);
   }
 
-  /** Chooses `calendarDate` in the open date picker. */
+  /** Selects `calendarDate` in the open date picker, whose sheet stays open until Done. */
   async chooseDate(calendarDate) {
     const picker = this.page.getByTestId("date-picker");
     await picker.getByLabel("Month shown").fill(calendarDate.slice(0, 7));
