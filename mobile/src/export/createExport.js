@@ -1,4 +1,5 @@
 import { strToU8 } from "fflate";
+import { PDF_CONTENT_TYPE } from "../domain/attachments";
 import { t } from "../locales/i18n";
 import {
   createContractorsCsv,
@@ -9,13 +10,18 @@ import {
 import { runExportJob } from "./exportJob";
 import { getExportFileName } from "./fileNames";
 import { listEntryFiles } from "./ledger";
-import { writePdf } from "./pdf/writePdf";
 import { writeZip } from "./writeZip";
 
-const MIME_TYPES = { pdf: "application/pdf", csv: "text/csv", zip: "application/zip" };
+const MIME_TYPES = { pdf: PDF_CONTENT_TYPE, csv: "text/csv", zip: "application/zip" };
 
 function createLedgerCsv(job, { ledger, user }) {
   return createRecordsCsv(ledger, { ...job.device.locale, currency: user.currency });
+}
+
+function writeRecordsPdf(job, request) {
+  // Required on first use, because evaluating pdf-lib would delay every launch of the app.
+  const { writePdf } = require("./pdf/writePdf");
+  return writePdf(job, request);
 }
 
 function writeRecordsCsv(job, request) {
@@ -43,7 +49,7 @@ function writeAllDataZip(job, request) {
   });
 }
 
-const RECORD_WRITERS = { pdf: writePdf, csv: writeRecordsCsv, zip: writeRecordsZip };
+const RECORD_WRITERS = { pdf: writeRecordsPdf, csv: writeRecordsCsv, zip: writeRecordsZip };
 
 /**
  * @param {object} request

@@ -1,20 +1,15 @@
 import { isEqual } from "es-toolkit";
+import { isPdf } from "../domain/attachments";
 import { getYear, getYearRange } from "../domain/calendarDate";
+import { sanitizeNamePart } from "../domain/fileNames";
 import { isReceipt } from "../domain/taxSummary";
-import { sanitizeText } from "../domain/text";
 import { t } from "../locales/i18n";
-import { getAttachmentLetter, isPdf } from "./ledger";
+import { getAttachmentLetter } from "./ledger";
 
-const RESERVED_CHARACTERS = /[<>:"/\\|?*\x00-\x1f\x7f\u202a-\u202e\u2066-\u2069]/g;
 const URI_SYNTAX_CHARACTERS = /[#%]/g;
 // A file name has at most 255 bytes, and a UTF-16 code unit takes at most 3 bytes in UTF-8.
 const MAX_DESCRIPTION_LENGTH = 76;
 const MAX_UNIT_NAME_PART_LENGTH = 24;
-
-function sanitizeNamePart(text, maxLength) {
-  const printableText = text.replace(RESERVED_CHARACTERS, " ").replace(/\s+/g, " ");
-  return sanitizeText(printableText.slice(0, maxLength));
-}
 
 function formatRange(range) {
   const year = getYear(range.start);

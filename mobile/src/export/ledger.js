@@ -83,7 +83,3 @@ export function getAttachmentLetter({ entry, attachment }) {
   // Two offline phones can each add 20 attachments to one record, so "z" is followed by "aa".
   return ALPHABET[index % ALPHABET.length].repeat(Math.floor(index / ALPHABET.length) + 1);
 }
-
-export function isPdf(attachment) {
-  return attachment.contentType === "application/pdf";
-}

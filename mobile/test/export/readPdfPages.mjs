@@ -3,9 +3,6 @@
 import { buffer } from "node:stream/consumers";
 import { getDocumentProxy } from "unpdf";
 
-// PDF.js extends the global Iterator, which Node 20 lacks.
-globalThis.Iterator ??= { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())) };
-
 const pdf = await getDocumentProxy(new Uint8Array(await buffer(process.stdin)), { verbosity: 0 });
 const pages = [];
 for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {

@@ -126,6 +126,12 @@ test("adds the year to each date when the range spans two years", () => {
   );
 });
 
+test("says when the landlord chose only some units", () => {
+  expect(renderText({ selectedUnits: [{ name: "Unit 2B" }] })).toContain(
+    "Covers only the units named below.",
+  );
+});
+
 test("escapes user text in every field", () => {
   const text = "<script>alert(1)</script>";
 

@@ -8,7 +8,7 @@ import FieldFrame from "./FieldFrame";
 import PickerBox from "./PickerBox";
 
 /** A form's field for a calendar date. `onSelect` runs only for the user's own choice. */
-export default function DateField({ control, name, label, onSelect }) {
+export default function DateField({ control, name, label, hasIcon, onSelect }) {
   const { field, fieldState } = useController({ control, name });
   const { formatFullDate } = useFormat();
   const today = useAppStore((state) => state.today);
@@ -24,6 +24,7 @@ export default function DateField({ control, name, label, onSelect }) {
       <PickerBox
         label={label}
         icon="calendar-outline"
+        hasIcon={hasIcon}
         valueText={field.value === today ? t("common.today") : formatFullDate(field.value)}
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}

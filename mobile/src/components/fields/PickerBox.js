@@ -6,7 +6,15 @@ import Touchable from "../common/Touchable";
 import { createFieldBoxStyles } from "./fieldBoxStyles";
 
 /** A field-shaped button that shows `valueText` and opens a picker. */
-export default function PickerBox({ label, valueText, icon, isPlaceholder, isInvalid, onPress }) {
+export default function PickerBox({
+  label,
+  valueText,
+  icon,
+  hasIcon = true,
+  isPlaceholder,
+  isInvalid,
+  onPress,
+}) {
   const boxStyles = useStyles(createFieldBoxStyles);
 
   function handlePress() {
@@ -20,7 +28,7 @@ export default function PickerBox({ label, valueText, icon, isPlaceholder, isInv
       onPress={handlePress}
       style={[boxStyles.box, isInvalid && boxStyles.invalid]}
     >
-      {icon && <Icon name={icon} size={20} color="textPrimary" />}
+      {hasIcon && icon && <Icon name={icon} size={20} color="textPrimary" />}
       <AppText
         variant="field"
         color={isPlaceholder ? "textSecondary" : "textPrimary"}
@@ -29,7 +37,7 @@ export default function PickerBox({ label, valueText, icon, isPlaceholder, isInv
       >
         {valueText}
       </AppText>
-      {!icon && <Icon name="chevron-down" size={18} color="textSecondary" />}
+      {hasIcon && !icon && <Icon name="chevron-down" size={18} color="textSecondary" />}
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { isPdf } from "../ledger";
+import { isPdf } from "../../domain/attachments";
 import { consumeTemporaryFile } from "../temporaryFiles";
 import { embedInvoice } from "./embedInvoice";
 

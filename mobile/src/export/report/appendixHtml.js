@@ -1,6 +1,6 @@
+import { isPdf } from "../../domain/attachments";
 import { getSignedCents } from "../../domain/totals";
 import { t } from "../../locales/i18n";
-import { isPdf } from "../ledger";
 import { renderDocument } from "./htmlDocument";
 import { markup } from "./markup";
 import { getReceiptLabel, MAX_INVOICE_PAGE_COUNT } from "./reportFiles";
@@ -36,7 +36,10 @@ function renderPage({ file, pageIndex, pageCount, omissionReason }, formatter) {
         <p class="single-line">${record.title}</p>
         <p class="single-line secondary">${facts.filter(Boolean).join(" · ")}</p>
       </div>
-      <div class="figure"><b>${formatter.formatMoney(getSignedCents(record))}</b></div>
+      <div class="figure">
+        <span class="secondary">${t("report.recordedCost")}</span>
+        <b>${formatter.formatMoney(getSignedCents(record))}</b>
+      </div>
     </header>
     ${omissionReason && renderPlaceholder(file, omissionReason)}
   </article>`;

@@ -32,13 +32,13 @@ header { display: flex; align-items: flex-end; padding-bottom: 12px;
 .cells > div { padding: 0 6px; }
 .wide { flex: 1; min-width: 0; }
 .number { flex: none; width: 42px; white-space: nowrap; }
-.date { flex: none; width: 62px; }
+.date { flex: none; width: 90px; }
 .name { flex: none; width: 138px; }
 .receipt { flex: none; width: 68px; }
 .amount { flex: none; min-width: 94px; text-align: right; white-space: nowrap;
   font-variant-numeric: tabular-nums; }
 
-.details { padding: 0 6px 0 110px; }
+.details { padding: 0 6px 0 138px; }
 .notes { padding-top: 2px; white-space: pre-wrap; }
 .thumbnail { display: inline-block; vertical-align: top; height: 84px; max-width: 126px;
   margin: 6px 6px 2px 0; object-fit: contain; border: 1px solid ${palette.divider};
@@ -49,7 +49,7 @@ header { display: flex; align-items: flex-end; padding-bottom: 12px;
 .unavailable { padding-top: 28px; border-style: dashed; }
 
 article + article { break-before: page; page-break-before: always; }
-article header { align-items: flex-start; padding-bottom: 6px; border-width: 2px; }
+article header { padding-bottom: 6px; border-width: 2px; }
 article h2 { padding: 0; }
 .single-line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .placeholder { margin-top: 24px; padding: 56px 40px; text-align: center;

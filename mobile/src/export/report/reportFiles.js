@@ -1,4 +1,5 @@
-import { getAttachmentLetter, getEntryAttachments, isPdf, listEntryFiles } from "../ledger";
+import { isPdf } from "../../domain/attachments";
+import { getAttachmentLetter, getEntryAttachments, listEntryFiles } from "../ledger";
 
 export const MAX_INVOICE_PAGE_COUNT = 100;
 const MAX_THUMBNAILS_PER_RECORD = 4;

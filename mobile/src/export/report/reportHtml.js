@@ -10,6 +10,7 @@ import { renderPropertyTable } from "./propertyTable";
 import { listAppendixFiles } from "./reportFiles";
 import { createReportFormatter } from "./reportFormatter";
 import { createReportModel } from "./reportModel";
+import { renderFootnote } from "./tableMarkup";
 import { renderUnitTable } from "./unitTable";
 
 function renderHeader({ summary, unitGroups, recordCount }, { formatter, range, user }) {
@@ -32,13 +33,13 @@ function renderHeader({ summary, unitGroups, recordCount }, { formatter, range, 
   </header>`;
 }
 
-function renderByline({ formatter, user, today, ledger, options }) {
-  const hasAppendix = listAppendixFiles(ledger, options).length > 0;
-  const byline = t("report.preparedBy", {
-    email: user.email,
-    date: formatter.formatFullDate(today),
-  });
-  return markup`<p class="secondary footnote">${byline} ${hasAppendix && t("report.appendixNote")}</p>`;
+function renderByline({ formatter, user, today, ledger, options, selectedUnits }) {
+  const sentences = [
+    t("report.preparedBy", { email: user.email, date: formatter.formatFullDate(today) }),
+    selectedUnits.length > 0 && t("report.selectedUnitsOnly"),
+    listAppendixFiles(ledger, options).length > 0 && t("report.appendixNote"),
+  ];
+  return renderFootnote(sentences);
 }
 
 /**

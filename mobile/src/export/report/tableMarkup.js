@@ -8,6 +8,12 @@ export function renderRow(columns, cells, { className = "", details } = {}) {
   return markup`<div class="row ${className}"><div class="cells">${cellsMarkup}</div>${details}</div>`;
 }
 
+/** Joins the `sentences` that are not false. */
+export function renderFootnote(sentences) {
+  const text = sentences.filter(Boolean).join(" ");
+  return text && markup`<p class="secondary footnote">${text}</p>`;
+}
+
 function renderTotalRow([label, ...amounts]) {
   const columns = [{ className: "wide" }, ...amounts.map(() => ({ className: "amount" }))];
   return renderRow(columns, [label, ...amounts], { className: "total" });
@@ -17,11 +23,7 @@ function renderTotalRow([label, ...amounts]) {
 export function renderTable({ title, columns, rows, totalCells, footnotes = [] }) {
   const headers = columns.map((column) => column.header);
   const head = markup`<h2>${title}</h2>${renderRow(columns, headers, { className: "head" })}`;
-  const footnote = footnotes.filter(Boolean).join(" ");
-  const foot = [
-    renderTotalRow(totalCells),
-    footnote && markup`<p class="secondary footnote">${footnote}</p>`,
-  ];
+  const foot = [renderTotalRow(totalCells), renderFootnote(footnotes)];
   const blocks = rows.map(
     (row, index) =>
       markup`<div class="unbroken">${index === 0 && head}${row}${index === rows.length - 1 && foot}</div>`,

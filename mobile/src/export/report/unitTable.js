@@ -1,6 +1,6 @@
+import { isPdf } from "../../domain/attachments";
 import { getSignedCents } from "../../domain/totals";
 import { t } from "../../locales/i18n";
-import { isPdf } from "../ledger";
 import { markup } from "./markup";
 import { getReceiptLabel, selectThumbnailAttachments } from "./reportFiles";
 import { renderRow, renderTable } from "./tableMarkup";

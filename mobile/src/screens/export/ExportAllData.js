@@ -1,9 +1,8 @@
 import { useMemo } from "react";
-import AppText from "../../components/common/AppText";
 import ListRow from "../../components/common/ListRow";
 import Notice from "../../components/common/Notice";
+import RowList from "../../components/common/RowList";
 import ScrollScreen from "../../components/common/ScrollScreen";
-import Surface from "../../components/common/Surface";
 import TitleBar from "../../components/common/TitleBar";
 import { useAppStore } from "../../context/StoreContext";
 import { exportAllData } from "../../export/createExport";
@@ -29,11 +28,11 @@ export default function ExportAllData() {
   const files = request.withFiles ? listEntryFiles(ledger) : [];
 
   const contents = [
-    { name: "records", icon: "construct-outline", count: ledger.length },
-    { name: "files", icon: "images-outline", count: files.length },
-    { name: "units", icon: "home-outline", count: units.size },
-    { name: "contractors", icon: "people-outline", count: contractors.size },
-    { name: "reminders", icon: "alarm-outline", count: reminders.size },
+    { labelKey: "common.recordCount", icon: "construct-outline", count: ledger.length },
+    { labelKey: "exportAllData.fileCount", icon: "images-outline", count: files.length },
+    { labelKey: "common.unitCount", icon: "home-outline", count: units.size },
+    { labelKey: "exportAllData.contractorCount", icon: "people-outline", count: contractors.size },
+    { labelKey: "exportAllData.reminderCount", icon: "alarm-outline", count: reminders.size },
   ];
 
   return (
@@ -54,21 +53,11 @@ export default function ExportAllData() {
         files={files}
       />
       {!request.withFiles && <Notice message={t("exportAllData.tooLarge")} />}
-      <Surface>
-        {contents.map(({ name, icon, count }) => (
-          <ListRow
-            key={name}
-            accessible
-            icon={icon}
-            title={t(`exportAllData.contents.${name}`)}
-            trailing={
-              <AppText variant="rowTitle" isTabular>
-                {t("exportAllData.count", { count })}
-              </AppText>
-            }
-          />
+      <RowList>
+        {contents.map(({ labelKey, icon, count }) => (
+          <ListRow key={labelKey} icon={icon} title={t(labelKey, { count })} />
         ))}
-      </Surface>
+      </RowList>
     </ScrollScreen>
   );
 }

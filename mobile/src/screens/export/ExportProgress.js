@@ -7,6 +7,8 @@ import { spacing } from "../../styles/tokens";
 
 export default function ExportProgress({ progress, onCancel }) {
   const { stage, completedCount, totalCount } = progress;
+  // Starting and finishing each count as one step.
+  const fraction = (completedCount + 1) / (totalCount + 2);
 
   return (
     <View style={styles.row}>
@@ -14,10 +16,7 @@ export default function ExportProgress({ progress, onCancel }) {
         <AppText variant="label" isTabular>
           {t(`export.progress.${stage}`, { fileNumber: completedCount + 1, totalCount })}
         </AppText>
-        <ProgressBar
-          fraction={completedCount / (totalCount + 1)}
-          label={t("export.progress.label")}
-        />
+        <ProgressBar fraction={fraction} label={t("export.progress.label")} />
       </View>
       <Button label={t("common.cancel")} variant="secondary" isCompact onPress={onCancel} />
     </View>

@@ -1,5 +1,4 @@
-import Divider from "../../components/common/Divider";
-import Surface from "../../components/common/Surface";
+import RowList from "../../components/common/RowList";
 import ChipField from "../../components/fields/ChipField";
 import SwitchField from "../../components/fields/SwitchField";
 import { t } from "../../locales/i18n";
@@ -24,23 +23,21 @@ export default function FormatFields({ control, format }) {
         isWrapped
       />
       {format === "pdf" && (
-        <Surface>
+        <RowList>
           <SwitchField
             control={control}
             name="withPhotos"
             label={t("export.photos")}
             hint={t("export.photosHint")}
           />
-          <Divider />
           <SwitchField control={control} name="withNotes" label={t("export.notes")} />
-          <Divider />
           <SwitchField
             control={control}
             name="withAppendix"
             label={t("export.appendix")}
             hint={t("export.appendixHint")}
           />
-        </Surface>
+        </RowList>
       )}
     </>
   );

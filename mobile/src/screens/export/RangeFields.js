@@ -35,8 +35,8 @@ export default function RangeFields({ control, setValue, range, today }) {
       </FieldFrame>
       <FieldFrame error={range.start > range.end ? t("export.reversedRange") : undefined}>
         <FieldRow>
-          <DateField control={control} name="start" label={t("export.start")} />
-          <DateField control={control} name="end" label={t("export.end")} />
+          <DateField control={control} name="start" label={t("export.start")} hasIcon={false} />
+          <DateField control={control} name="end" label={t("export.end")} hasIcon={false} />
         </FieldRow>
       </FieldFrame>
     </>
