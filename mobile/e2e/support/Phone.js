@@ -142,6 +142,11 @@ export class Phone {
     return attachment;
   }
 
+  /** Taps the button whose whole name is `name`, or whose name matches a regular expression. */
+  tapButton(name) {
+    return this.page.getByRole("button", { name, exact: true }).click();
+  }
+
   /** Taps `button`, and gives the picker `files`: paths or `{name, mimeType, buffer}` objects. */
   async chooseFiles(button, files) {
     const [fileChooser] = await Promise.all([
