@@ -1,13 +1,16 @@
 import "./mockMissingNativeModules";
 
-import { mapValues } from "es-toolkit";
+import { difference, mapValues } from "es-toolkit";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
+import { createPreviewDevice } from "../../dev/fakes/createPreviewDevice";
 import { createDevice } from "../../src/device/createDevice";
 import { createFakeDevice } from "../support/createFakeDevice";
 
 jest.mock("expo-notifications");
 jest.mock("expo-splash-screen");
+jest.mock("idb-keyval", () => ({ createStore: jest.fn(), entries: async () => [] }));
+jest.mock("../../dev/serviceUrls", () => ({ serverUrl: "https://mendbook.test" }));
 
 /** Maps each capability to the types of its members. */
 function describeInterface(device) {
@@ -33,10 +36,24 @@ test("keeps the splash screen until the app hides it", () => {
   expect(preventAutoHideAsync).toHaveBeenCalled();
 });
 
-test("each Jest fake has its adapter's interface", () => {
-  expect(describeInterface(createFakeDevice())).toMatchObject(describeInterface(createDevice()));
-});
+describe.each([
+  ["Jest", createFakeDevice],
+  ["preview", createPreviewDevice],
+])("the %s device", (_, createFake) => {
+  beforeEach(() => {
+    // The preview reads the browser's language and polls for due alerts.
+    Object.defineProperty(globalThis, "navigator", {
+      value: { language: "en-US" },
+      configurable: true,
+    });
+    jest.useFakeTimers();
+  });
 
-test("the Jest fakes add no capability that the phone lacks", () => {
-  expect(Object.keys(createFakeDevice())).toEqual(Object.keys(createDevice()));
+  test("has every member of every adapter", async () => {
+    expect(describeInterface(await createFake())).toMatchObject(describeInterface(createDevice()));
+  });
+
+  test("has no capability that the phone lacks", async () => {
+    expect(difference(Object.keys(await createFake()), Object.keys(createDevice()))).toEqual([]);
+  });
 });
