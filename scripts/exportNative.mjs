@@ -14,12 +14,17 @@ const DEVELOPMENT_MODULE_PATTERN = /^\/mobile\/(benchmarks|dev|e2e|test)\//;
 
 function exportBundles() {
   const expoCli = createRequire(import.meta.url).resolve("expo/bin/cli");
-  const platformOptions = PLATFORMS.flatMap((platform) => ["--platform", platform]);
-  const { status } = spawnSync(
-    process.execPath,
-    [expoCli, "export", ...platformOptions, "--source-maps", "--output-dir", OUTPUT_DIRECTORY],
-    { cwd: MOBILE_DIRECTORY, stdio: "inherit" },
-  );
+  const options = [
+    ...PLATFORMS.map((platform) => `--platform=${platform}`),
+    `--output-dir=${OUTPUT_DIRECTORY}`,
+    "--source-maps",
+  ];
+  // The Hermes compiler has no build for Linux on Arm.
+  if (process.platform === "linux" && process.arch === "arm64") options.push("--no-bytecode");
+  const { status } = spawnSync(process.execPath, [expoCli, "export", ...options], {
+    cwd: MOBILE_DIRECTORY,
+    stdio: "inherit",
+  });
   if (status !== 0) throw new Error(`expo export failed: status=${status}`);
 }
 
