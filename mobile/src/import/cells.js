@@ -7,6 +7,10 @@ import { sanitizeText } from "../domain/text";
  * @typedef {{name: string | null, rows: Row[]}} Sheet Has no blank rows. Text files have no name.
  */
 
+export function normalizeLineBreaks(text) {
+  return text.replace(/\r\n?/g, "\n");
+}
+
 export function normalizeCellText(text) {
   return text === "" ? text : sanitizeText(text).normalize("NFC");
 }

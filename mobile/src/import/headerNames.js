@@ -59,6 +59,7 @@ const HEADER_PATTERNS = mapValues(
       "issue|problem|task|item|summary|subject|(transaction )?details?|narrative|particulars|expense",
       "beschreibung|verwendungszweck|descripcion|concepto|libelle|omschrijving|descrizione",
     ],
+    quantity: ["qty|quantity"],
     currency: ["currency( code)?"],
     notes: ["notes?|comments?|memo|remarks?"],
   },

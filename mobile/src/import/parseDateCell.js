@@ -89,7 +89,7 @@ export function parseDateCell(cell, defaultYear) {
 
 /** Unlike `parseDateCell`, rejects a bare number, which is a date only in a date column. */
 export function isWrittenDate(cell) {
-  return !/^\d*[.,]?\d*$/.test(cell) && parseDateCell(cell) !== null;
+  return !/^\d*([.,]\d*)?$/.test(cell) && parseDateCell(cell) !== null;
 }
 
 export function isMonthName(word) {

@@ -2,7 +2,10 @@
 import { CATEGORIES } from "../domain/recordOptions";
 
 function createKeywordParser(rules) {
-  return (cell) => rules.find(([, pattern]) => pattern.test(cell))?.[0] ?? null;
+  return (cell) => {
+    if (cell === "") return null;
+    return rules.find(([, pattern]) => pattern.test(cell))?.[0] ?? null;
+  };
 }
 
 export const parseBoolean = createKeywordParser([

@@ -1,7 +1,7 @@
 import { maxBy } from "es-toolkit";
 import Papa from "papaparse";
 import { unescapeCsvText } from "../domain/csvFormat";
-import { isFilled, normalizeCellText } from "./cells";
+import { isFilled, normalizeCellText, normalizeLineBreaks } from "./cells";
 import { assertReadRowCount } from "./fileLimits";
 import { isKnownHeader } from "./headerNames";
 import { ImportFileError } from "./ImportFileError";
@@ -36,7 +36,7 @@ function removeSpacesBeforeQuotes(text, delimiter) {
 
 /** @returns {import("./cells").Sheet} */
 export function readDelimitedText(bytes) {
-  const text = decodeUtf8(bytes).replace(/\r\n?/g, "\n").replace(EXCEL_SEPARATOR_LINE, "");
+  const text = normalizeLineBreaks(decodeUtf8(bytes)).replace(EXCEL_SEPARATOR_LINE, "");
   const delimiter = detectDelimiter(text);
   const rows = [];
   let rowNumber = 0;

@@ -1,10 +1,11 @@
 // An entry is a readable row, before the choices that can change its date, sign and unit.
-import { groupBy, memoize, sumBy, uniq } from "es-toolkit";
+import { memoize, sumBy, uniq } from "es-toolkit";
 import { getCellText, isFilled } from "./cells";
 import { rankHeader } from "./headerNames";
+import { mapRows } from "./mapRows";
 import { detectDecimalSeparator, hasCreditSuffix, parseAmountCell } from "./parseAmountCell";
 import { parseDateCell } from "./parseDateCell";
-import { parseBoolean, parseDirection, parseExpenseType, parseStatus } from "./parseKeywordCell";
+import { parseBoolean, parseDirection, parseExpenseType } from "./parseKeywordCell";
 import { createRecordFields } from "./recordFields";
 import { createSkippedRow } from "./skippedRows";
 import { createSourceCategory, refineSourceCategory } from "./sourceCategories";
@@ -13,59 +14,28 @@ const TOTAL_WORD = /\b((sub)?totals?|sum|summe|gesamt|balance)\b/i;
 // A dated row is a total only when its title says nothing else: "Total Plumbing" is a contractor.
 const TOTAL_LABEL =
   /^((grand |sub[ -]?|month(ly)? |year(ly)? |annual |\d{4} )?totals?( for .*| \d{4})?:?|(opening|closing|beginning|ending) balance.*)$/i;
+const LABEL_FIELDS = ["title", "contractor", "unit"];
 const REFUND_WORD = /\b(refund|return|rebate|reimburse|revers)/i;
 const SINGLE_YEAR = /^\D*((?:19|20)\d\d)\D*$/;
 const CURRENCY_SYMBOL = /[$€£¥₹]|\b(USD|EUR|GBP|CAD|AUD|NZD|CHF|MXN)\b/;
-const KEYWORD_PARSERS = {
-  status: parseStatus,
-  expenseType: parseExpenseType,
-  taxDeductible: parseBoolean,
-  isRefund: parseBoolean,
-  direction: parseDirection,
-};
 const AMOUNT_CAUSES = {
   invalid: "invalidAmount",
   tooManyDecimals: "ambiguousAmount",
   tooLarge: "amountTooLarge",
 };
 
-function createRowReader(layout, fields) {
-  const columnsByField = groupBy(layout.columns, (column) => fields[column.index]);
-  const noteLabels = layout.columns.map(({ header }) =>
-    header === "" || rankHeader(header, "notes") >= 0 ? "" : `${header.replace(/:$/, "")}: `,
-  );
-  const getCells = (row, field) =>
-    columnsByField[field]?.map(({ index }) => row.cells[index] ?? "").filter(isFilled) ?? [];
-  // A word that a keyword column does not recognize is kept as a note too.
-  const isNote = (cell, field) => field === "notes" || KEYWORD_PARSERS[field]?.(cell) === null;
+/** Returns `{dateCell, dateReadings}`, or `{skippedRow}` when the row has no usable date. */
+function readDate({ row, getCells }) {
+  const [dateCell = ""] = getCells("date");
+  const dateReadings = parseDateCell(dateCell, SINGLE_YEAR.exec(row.sheetName ?? "")?.[1]);
+  if (dateReadings) return { dateCell, dateReadings };
 
-  return {
-    getCells,
-    getCostCells: (row) => [...getCells(row, "amount"), ...getCells(row, "partialAmount")],
-    getText: (row, field) =>
-      getCells(row, field)
-        .map(getCellText)
-        .join(" · ")
-        .replace(/[^\S ]\s*/g, " "),
-    listNoteLines: (row) =>
-      row.cells.flatMap((cell, index) =>
-        isFilled(cell) && isNote(cell, fields[index]) ? noteLabels[index] + getCellText(cell) : [],
-      ),
-  };
-}
-
-/** Returns `{dateCell, dateReadings}`, or `{skippedRow}` for a total or a row with no usable date. */
-function readDate(row, reader) {
-  const [cell] = reader.getCells(row, "date");
-  const dateReadings = parseDateCell(cell ?? "", SINGLE_YEAR.exec(row.sheetName ?? "")?.[1]);
-  const isTotal = dateReadings
-    ? ["title", "contractor", "unit"].some((field) => TOTAL_LABEL.test(reader.getText(row, field)))
-    : row.cells.some((other) => TOTAL_WORD.test(other) && (other === cell || !/\d/.test(cell)));
-
-  if (isTotal) return { skippedRow: createSkippedRow(row, "total") };
-  if (dateReadings) return { dateCell: cell, dateReadings };
-  if (cell === undefined) return { skippedRow: createSkippedRow(row, "noDate") };
-  return { skippedRow: createSkippedRow(row, "invalidDate", getCellText(cell)) };
+  const labelCells = /\d/.test(dateCell) ? [dateCell] : row.cells;
+  if (labelCells.some((cell) => TOTAL_WORD.test(cell))) {
+    return { skippedRow: createSkippedRow(row, "total") };
+  }
+  if (!isFilled(dateCell)) return { skippedRow: createSkippedRow(row, "noDate") };
+  return { skippedRow: createSkippedRow(row, "invalidDate", getCellText(dateCell)) };
 }
 
 /** Returns `{cents}`, the sum of `cells`, or `{skippedRow}` when one of them is unreadable. */
@@ -77,18 +47,24 @@ function sumAmountCells(row, cells, decimalSeparator) {
   return { skippedRow: createSkippedRow(row, cause, getCellText(cells[errorIndex])) };
 }
 
-function readEntry(row, { reader, decimalSeparator, getSourceCategory }) {
-  const amountCells = reader.getCostCells(row);
-  const creditCells = reader.getCells(row, "credit");
-  const date = readDate(row, reader);
+function readEntry(mappedRow, { decimalSeparator, getSourceCategory }) {
+  const { row, noteLines, getCells, getText } = mappedRow;
+  const amountCells = getCells("amount");
+  const creditCells = getCells("credit");
+  const date = readDate(mappedRow);
   const amount = sumAmountCells(row, amountCells, decimalSeparator);
   const credit = sumAmountCells(row, creditCells, decimalSeparator);
   const skippedRow = date.skippedRow ?? amount.skippedRow ?? credit.skippedRow;
   if (skippedRow) return { skippedRow };
 
-  const getText = (field) => reader.getText(row, field);
-  const { fields, hasShortenedNotes } = createRecordFields(getText, reader.listNoteLines(row));
-  const categoryName = getText("category");
+  // A row that states its expense type, as those of our own CSV do, is a record whatever its title.
+  const isStatedExpense = parseExpenseType(getText("expenseType")) !== null;
+  if (!isStatedExpense && LABEL_FIELDS.some((field) => TOTAL_LABEL.test(getText(field)))) {
+    return { skippedRow: createSkippedRow(row, "total") };
+  }
+
+  const { fields, hasShortenedNotes } = createRecordFields(getText, noteLines);
+  const category = getSourceCategory(getText("category") || row.section);
   const refundFlag = parseBoolean(getText("isRefund"));
   const isCredit =
     refundFlag ||
@@ -109,10 +85,7 @@ function readEntry(row, { reader, decimalSeparator, getSourceCategory }) {
       unitName: getText("unit"),
       propertyName: getText("property"),
       contractorName: getText("contractor"),
-      sourceCategory: refineSourceCategory(
-        getSourceCategory(categoryName || row.section),
-        fields.title,
-      ),
+      sourceCategory: isStatedExpense ? category : refineSourceCategory(category, fields.title),
     },
   };
 }
@@ -129,17 +102,15 @@ function listCurrencyMarks(layout, moneyCells) {
  * @returns {{entries: object[], skippedRows: object[], currencyMarks: string[]}}
  */
 export function readEntries(layout, fields, locale) {
-  const reader = createRowReader(layout, fields);
-  const moneyCells = layout.rows.flatMap((row) => [
-    ...reader.getCostCells(row),
-    ...reader.getCells(row, "credit"),
-  ]);
+  const mappedRows = mapRows(layout, fields);
+  const moneyCells = mappedRows.flatMap(({ getCells }) =>
+    getCells("amount").concat(getCells("credit")),
+  );
   const context = {
-    reader,
     decimalSeparator: detectDecimalSeparator(moneyCells) ?? locale.decimalSeparator,
     getSourceCategory: memoize(createSourceCategory),
   };
-  const results = layout.rows.map((row) => readEntry(row, context));
+  const results = mappedRows.map((mappedRow) => readEntry(mappedRow, context));
   return {
     entries: results.flatMap((result) => result.entry ?? []),
     skippedRows: results.flatMap((result) => result.skippedRow ?? []),

@@ -41,7 +41,7 @@ function createLayout(tables) {
     header: headers[index] ?? "",
     values: sampleColumnValues(rows, index),
   }));
-  return { columns, rows, ...suggestFields(columns) };
+  return { columns, rows, ...suggestFields(columns, rows) };
 }
 
 /**

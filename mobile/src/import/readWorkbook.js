@@ -1,7 +1,7 @@
 import { mapValues, pickBy } from "es-toolkit";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
-import { isFilled, normalizeCellText } from "./cells";
+import { isFilled, normalizeCellText, normalizeLineBreaks } from "./cells";
 import { assertReadRowCount, assertUnpackedSize } from "./fileLimits";
 import { ImportFileError } from "./ImportFileError";
 
@@ -64,7 +64,7 @@ function toCell(value) {
   if (typeof value === "number") return value;
   // A date cell has no time zone, and read-excel-file returns it as UTC.
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? String(value);
-  return normalizeCellText(String(value));
+  return normalizeCellText(normalizeLineBreaks(String(value)));
 }
 
 function toSheet({ sheet, data }) {

@@ -15,7 +15,7 @@ function detectExpenseSign(entries) {
     Math.max(negatives.length, positives.length) >= DECISIVE_SHARE * expenses.length;
 
   return {
-    sign: negatives.length > 0 && negatives.length >= positives.length ? "negative" : "positive",
+    sign: negatives.length > positives.length ? "negative" : "positive",
     ambiguousEntry: isDecided
       ? undefined
       : (negatives[0] ?? nonZeroEntries.find((entry) => entry.signedCents < 0)),

@@ -56,15 +56,22 @@ function countDistinctTexts({ values }) {
   return new Set(values.filter((value) => !isAmount(value) && value.length > 1)).size;
 }
 
+// A statement has a debit or a credit in each row. A "Deposit" beside a cost is something else.
+function hasCostBesideCredit(rows, fields) {
+  const hasNonZeroCell = (row, field) => /[1-9]/.test(row.cells[fields.indexOf(field)] ?? "");
+  return rows.some((row) => hasNonZeroCell(row, "credit") && hasNonZeroCell(row, "amount"));
+}
+
 /**
  * Suggests a field for each column from its header, then from its values. The rest become notes.
  *
  * @param {{index: number, header: string, values: import("./cells").Cell[]}[]} columns
+ * @param {import("./cells").Row[]} rows
  * @returns {{fields: string[], amountCandidates: object[], isInferred: boolean}}
  *   `amountCandidates` are the columns that could each be the whole cost, and `isInferred` tells
  *   that a column was chosen by its values alone.
  */
-export function suggestFields(columns) {
+export function suggestFields(columns, rows) {
   const fields = createInitialFields(columns.map((column) => column.header));
   const assignField = (column, field) => column && (fields[column.index] = field);
   const listFreeColumns = () => columns.filter((column) => fields[column.index] === "notes");
@@ -91,6 +98,8 @@ export function suggestFields(columns) {
       if (column && rankHeader(column.header, field) === 0) assignField(column, field);
     }
   }
+
+  if (hasCostBesideCredit(rows, fields)) fields[fields.indexOf("credit")] = "notes";
 
   const freeColumnCount = listFreeColumns().length;
   if (!hasField("date")) {

@@ -2,7 +2,6 @@ import Button from "../../components/common/Button";
 import IconButton from "../../components/common/IconButton";
 import Notice from "../../components/common/Notice";
 import ScrollScreen from "../../components/common/ScrollScreen";
-import Surface from "../../components/common/Surface";
 import TitleBar from "../../components/common/TitleBar";
 import { getAnswer } from "../../import/choices";
 import { t } from "../../locales/i18n";
@@ -73,14 +72,12 @@ export default function ImportReview({ spreadsheet, choices, onChange, onImport,
         <Notice key={warning.type} message={t(`importing.warning.${warning.type}`, warning)} />
       ))}
       <SkippedRowsSection skippedRows={plan.skippedRows} />
-      <Surface>
-        <RecordsSection items={items} />
-        <NamesSection collection="units" summaries={plan.units} {...choiceProps} />
-        <NamesSection collection="contractors" summaries={plan.contractors} {...choiceProps} />
-        <CategoriesSection categories={plan.categories} {...choiceProps} />
-        <SheetsSection sheetNames={plan.sheetNames} {...choiceProps} />
-        <ColumnsSection layouts={layouts} {...choiceProps} />
-      </Surface>
+      <RecordsSection items={items} />
+      <NamesSection collection="units" summaries={plan.units} {...choiceProps} />
+      <NamesSection collection="contractors" summaries={plan.contractors} {...choiceProps} />
+      <CategoriesSection categories={plan.categories} {...choiceProps} />
+      <SheetsSection sheetNames={plan.sheetNames} {...choiceProps} />
+      <ColumnsSection layouts={layouts} {...choiceProps} />
     </ScrollScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { compact, uniq } from "es-toolkit";
-import { StyleSheet, View } from "react-native";
 import AppText from "../../components/common/AppText";
 import Badge from "../../components/common/Badge";
+import BadgeRow from "../../components/common/BadgeRow";
 import PanelAmount from "../../components/common/PanelAmount";
 import SummaryPanel from "../../components/common/SummaryPanel";
 import { useFormat } from "../../context/useFormat";
@@ -38,15 +38,11 @@ export default function ImportSummary({ plan }) {
           .join(" – ")}
       </AppText>
       <PanelAmount>{formatCents(totalCents)}</PanelAmount>
-      <View style={styles.badges}>
+      <BadgeRow>
         {badges.map((label) => (
           <Badge key={label} label={label} tone="onBrand" />
         ))}
-      </View>
+      </BadgeRow>
     </SummaryPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 4 },
-});

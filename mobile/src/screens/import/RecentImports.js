@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import ListRow from "../../components/common/ListRow";
+import RowList from "../../components/common/RowList";
 import SectionHeading from "../../components/common/SectionHeading";
-import Surface from "../../components/common/Surface";
 import { useAppStore } from "../../context/StoreContext";
 import { useFormat } from "../../context/useFormat";
 import { toCalendarDate } from "../../domain/calendarDate";
@@ -26,7 +26,7 @@ export default function RecentImports() {
   return (
     <>
       <SectionHeading title={t("importing.recent.title")} />
-      <Surface>
+      <RowList>
         {runs.map((run) => (
           <ListRow
             key={run.id}
@@ -47,7 +47,7 @@ export default function RecentImports() {
             }
           />
         ))}
-      </Surface>
+      </RowList>
     </>
   );
 }

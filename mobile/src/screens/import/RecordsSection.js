@@ -1,13 +1,13 @@
 import { compact } from "es-toolkit";
-import AppText from "../../components/common/AppText";
 import ListRow from "../../components/common/ListRow";
+import TrailingAmount from "../../components/common/TrailingAmount";
 import { useFormat } from "../../context/useFormat";
 import { getSignedCents } from "../../domain/totals";
 import { t } from "../../locales/i18n";
 import ReviewSection from "./ReviewSection";
 
 export default function RecordsSection({ items }) {
-  const { formatCents, formatFullDate } = useFormat();
+  const { formatFullDate } = useFormat();
 
   return (
     <ReviewSection
@@ -20,11 +20,7 @@ export default function RecordsSection({ items }) {
           key={record.importKey}
           title={record.title}
           subtitle={compact([formatFullDate(record.date), unit.name, contractor?.name]).join(" · ")}
-          trailing={
-            <AppText variant="rowTitle" isTabular>
-              {formatCents(getSignedCents(record))}
-            </AppText>
-          }
+          trailing={<TrailingAmount cents={getSignedCents(record)} />}
         />
       )}
     />

@@ -1,31 +1,32 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Button from "../../components/common/Button";
+import Divider from "../../components/common/Divider";
 import FadeIn from "../../components/common/FadeIn";
 import Icon from "../../components/common/Icon";
 import ListRow from "../../components/common/ListRow";
-import { useStyles } from "../../context/PaletteContext";
+import Surface from "../../components/common/Surface";
 import { t } from "../../locales/i18n";
-import { radius, spacing } from "../../styles/tokens";
+import { spacing } from "../../styles/tokens";
 
 const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 100;
 
-/** A row that summarizes a part of the review and expands to its `items`, a page at a time. */
+/** A card that summarizes a part of the review and expands to its `items`, a page at a time. */
 export default function ReviewSection({
   items,
   renderItem,
   isInitiallyExpanded = false,
+  children,
   ...rowProps
 }) {
-  const styles = useStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   const nextPageSize = Math.min(items.length - visibleCount, PAGE_SIZE);
   if (items.length === 0) return null;
 
   return (
-    <View style={styles.section}>
+    <Surface>
       <ListRow
         aria-expanded={isExpanded}
         trailing={
@@ -36,6 +37,7 @@ export default function ReviewSection({
       />
       {isExpanded && (
         <FadeIn style={styles.items}>
+          <Divider />
           {items.slice(0, visibleCount).map(renderItem)}
           {nextPageSize > 0 && (
             <Button
@@ -45,22 +47,13 @@ export default function ReviewSection({
               onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
             />
           )}
+          {children}
         </FadeIn>
       )}
-    </View>
+    </Surface>
   );
 }
 
-const createStyles = (palette) =>
-  StyleSheet.create({
-    section: { gap: spacing.gap },
-    items: {
-      gap: 8,
-      paddingVertical: 10,
-      paddingHorizontal: 14,
-      borderRadius: radius.field,
-      borderWidth: 1,
-      borderColor: palette.divider,
-      backgroundColor: palette.background,
-    },
-  });
+const styles = StyleSheet.create({
+  items: { gap: spacing.gap },
+});

@@ -1,7 +1,7 @@
-import { partition, uniq, uniqBy } from "es-toolkit";
+import { partition, uniqBy } from "es-toolkit";
 import { View } from "react-native";
 import AppText from "../../components/common/AppText";
-import Surface from "../../components/common/Surface";
+import Notice from "../../components/common/Notice";
 import { isUnreadableRow } from "../../import/skippedRows";
 import { t } from "../../locales/i18n";
 import ReviewSection from "./ReviewSection";
@@ -10,9 +10,7 @@ import { summarizeNames } from "./summarizeNames";
 function summarizeCauses(skippedRows) {
   const distinctRows = uniqBy(skippedRows, (row) => row.categoryName ?? row.cause);
   return summarizeNames(
-    uniq(
-      distinctRows.map((row) => row.categoryName ?? t(`importing.skipped.summary.${row.cause}`)),
-    ),
+    distinctRows.map((row) => row.categoryName ?? t(`importing.skipped.summary.${row.cause}`)),
   );
 }
 
@@ -34,25 +32,24 @@ function renderSkippedRow(row) {
 
 /** Lists every row that is left out, starting with those that the landlord may want to correct. */
 export default function SkippedRowsSection({ skippedRows }) {
-  if (skippedRows.length === 0) return null;
   const [unreadableRows, otherRows] = partition(skippedRows, isUnreadableRow);
   const hasUnreadableRows = unreadableRows.length > 0;
 
   return (
-    <Surface>
-      <ReviewSection
-        icon={hasUnreadableRows ? "warning-outline" : "remove-circle-outline"}
-        tone={hasUnreadableRows ? "warning" : "brand"}
-        title={t("importing.skipped.title", { count: skippedRows.length })}
-        subtitle={
-          hasUnreadableRows
-            ? t("importing.skipped.unreadable", { count: unreadableRows.length })
-            : summarizeCauses(otherRows)
-        }
-        isInitiallyExpanded={hasUnreadableRows}
-        items={[...unreadableRows, ...otherRows]}
-        renderItem={renderSkippedRow}
-      />
-    </Surface>
+    <ReviewSection
+      icon={hasUnreadableRows ? "warning-outline" : "remove-circle-outline"}
+      tone={hasUnreadableRows ? "warning" : "brand"}
+      title={t("importing.skipped.title", { count: skippedRows.length })}
+      subtitle={
+        hasUnreadableRows
+          ? t("importing.skipped.unreadable", { count: unreadableRows.length })
+          : summarizeCauses(otherRows)
+      }
+      isInitiallyExpanded={hasUnreadableRows}
+      items={[...unreadableRows, ...otherRows]}
+      renderItem={renderSkippedRow}
+    >
+      {hasUnreadableRows && <Notice tone="brand" message={t("importing.skipped.fixHint")} />}
+    </ReviewSection>
   );
 }
