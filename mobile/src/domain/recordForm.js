@@ -19,7 +19,6 @@ export const NEW_CONTRACTOR_ID = "new";
 // The fields whose form value is the stored value.
 const CHOICE_SCHEMAS = {
   date: z.string(),
-  category: z.string(),
   contractorId: z.string().nullable(),
   status: z.string(),
   expenseType: z.string(),
@@ -33,6 +32,7 @@ export function createRecordFormValues(fields, decimalSeparator) {
   const isSaved = record.id !== undefined;
   return {
     ...pick(record, ["unitId", "title", ...Object.keys(CHOICE_SCHEMAS)]),
+    category: isSaved ? record.category : null,
     cost: record.costCents === 0 ? "" : formatPlainAmount(record.costCents, decimalSeparator),
     notes: record.notes ?? "",
     contractorName: "",
@@ -78,6 +78,7 @@ export function createRecordSchema({ unitIds, locale, formatCents }) {
     unitId: z.enum(unitIds, t("quickLog.unitRequired")).optional(),
     title: createRequiredTextSchema(MAX_TITLE_LENGTH, t("quickLog.titleRequired")),
     cost: amountSchema,
+    category: z.string().catch(ROW_DEFAULTS.records.category),
     contractorName: createOptionalTextSchema(MAX_TEXT_LENGTH),
     notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
     splitUnitIds: z.array(z.string()).min(2, t("quickLog.split.tooFewUnits")).optional(),

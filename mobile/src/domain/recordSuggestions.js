@@ -40,7 +40,7 @@ export function findSuggestedRecords(titleIndex, typedTitle) {
 
 function omitChosenValues(values, { category, contractorId }) {
   return {
-    ...(!values.isCategoryChosen && { category: category ?? ROW_DEFAULTS.records.category }),
+    ...(!values.isCategoryChosen && { category }),
     ...(!values.isContractorChosen && { contractorId }),
   };
 }

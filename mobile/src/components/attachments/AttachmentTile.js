@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStyles } from "../../context/PaletteContext";
 import { getAttachmentName, isPdf } from "../../domain/attachments";
 import { isReceipt } from "../../domain/taxSummary";
@@ -14,6 +14,7 @@ import UploadIndicator from "./UploadIndicator";
 /** One attachment in a TileGrid. With `onToggleReceipt`, an image has a receipt checkbox. */
 export default function AttachmentTile({ attachment, index, onPress, onToggleReceipt, onRetry }) {
   const tileStyles = useStyles(createTileStyles);
+  const styles = useStyles(createStyles);
   const name = getAttachmentName(attachment, index);
   const { uploadState } = attachment;
   const isUnsent = uploadState !== undefined && uploadState !== "done";
@@ -54,11 +55,11 @@ export default function AttachmentTile({ attachment, index, onPress, onToggleRec
   const pill = renderPill();
 
   return (
-    <View>
+    <>
       <Touchable
         aria-label={isUnsent ? `${name}, ${t(`attachments.uploadState.${uploadState}`)}` : name}
         onPress={onPress}
-        style={[tileStyles.tile, pill && styles.withPill]}
+        style={[tileStyles.tile, isPdf(attachment) && styles.document, pill && styles.withPill]}
       >
         {isPdf(attachment) ? (
           <>
@@ -73,10 +74,16 @@ export default function AttachmentTile({ attachment, index, onPress, onToggleRec
         {isUnsent && <UploadIndicator uploadState={uploadState} />}
       </Touchable>
       {pill}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  withPill: { paddingBottom: 26 },
-});
+const createStyles = (palette) =>
+  StyleSheet.create({
+    document: {
+      borderWidth: 1,
+      borderColor: palette.fieldOutline,
+      backgroundColor: palette.surface,
+    },
+    withPill: { paddingBottom: 26 },
+  });

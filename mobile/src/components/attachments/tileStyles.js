@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
 import { radius } from "../../styles/tokens";
 
-/** The tinted square shared by the cells of a TileGrid. */
+/** The tinted box shared by the cells of a TileGrid. */
 export const createTileStyles = (palette) =>
   StyleSheet.create({
     tile: {
-      aspectRatio: 1,
+      flex: 1,
       alignItems: "center",
       justifyContent: "center",
       gap: 2,

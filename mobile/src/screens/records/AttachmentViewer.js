@@ -21,19 +21,23 @@ export default function AttachmentViewer({ navigation, route }) {
   const lastIndex = attachments.length - 1;
   const index = clamp(requestedIndex, 0, lastIndex);
   const attachment = attachments[index];
-  const { isOpening, confirmDelete, shareFile, openPdf, toggleKind } =
+  const { isOpening, confirmDelete, deleteFile, shareFile, openPdf, toggleKind } =
     useAttachmentActions(attachment);
 
   if (!attachment) return <MissingItem title={t("viewer.missing")} />;
 
   async function deleteAttachment() {
-    if ((await confirmDelete()) && attachments.length === 1) navigation.goBack();
+    if (!(await confirmDelete())) return;
+    if (attachments.length === 1) navigation.goBack();
+    await deleteFile();
   }
 
   return (
     <MediaScreen
       title={t(`attachments.kind.${attachment.kind}`)}
-      subtitle={t("viewer.position", { number: index + 1, total: attachments.length })}
+      subtitle={
+        lastIndex > 0 && t("viewer.position", { number: index + 1, total: attachments.length })
+      }
       actions={
         <>
           <IconButton

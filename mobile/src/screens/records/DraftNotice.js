@@ -37,9 +37,10 @@ export default function DraftNotice() {
         icon="create-outline"
         tone="warning"
         title={t(isNew ? "draft.newTitle" : "draft.editTitle")}
-        subtitle={[title, describeAttachmentCounts(attachments), t("draft.notSaved")]
-          .filter(Boolean)
-          .join(" · ")}
+        subtitle={
+          [title, describeAttachmentCounts(attachments)].filter(Boolean).join(" · ") ||
+          t("draft.notSaved")
+        }
         onPress={() => navigation.navigate("QuickLog", { recordId })}
       />
     </Surface>

@@ -20,7 +20,7 @@ export default function RecordContractor({ contractor }) {
         <ListRow
           initials={getInitials(name)}
           title={name}
-          subtitle={trade}
+          subtitle={trade ?? t("recordDetail.contractor")}
           trailing={callUrl ? false : undefined}
           onPress={() => navigation.navigate("ContractorDetail", { contractorId: id })}
         />

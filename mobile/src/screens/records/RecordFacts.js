@@ -8,12 +8,14 @@ import RecordContractor from "./RecordContractor";
 
 export default function RecordFacts({ record }) {
   const contractor = useAppStore((state) => state.contractors.get(record.contractorId));
+  const reminder = useAppStore((state) => state.reminders.get(record.reminderId));
 
   return (
     <RowList>
       {contractor && <RecordContractor contractor={contractor} />}
       <DetailRow label={t("quickLog.category")} value={t(`category.${record.category}`)} />
       <DetailRow label={t("recordDetail.tax")} value={describeTaxTreatment(record)} />
+      {reminder && <DetailRow label={t("recordDetail.reminder")} value={reminder.title} />}
       {Boolean(record.notes) && <AppText selectable>{record.notes}</AppText>}
     </RowList>
   );

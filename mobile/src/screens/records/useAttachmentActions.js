@@ -39,16 +39,18 @@ export function useAttachmentActions(attachment) {
     setIsOpening(false);
   }
 
-  /** Resolves to whether the attachment was deleted. */
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
+  function confirmDelete() {
+    return confirm({
       title: t(`viewer.deleteTitle.${attachment.kind}`),
       message: t("viewer.deleteMessage"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
+  }
+
+  function deleteFile() {
     const toast = { message: t(`viewer.deleted.${attachment.kind}`) };
-    return isConfirmed && save(() => removeAttachment(store.getState(), attachment), toast);
+    return save(() => removeAttachment(store.getState(), attachment), toast);
   }
 
   const shareUri = (uri) =>
@@ -57,6 +59,7 @@ export function useAttachmentActions(attachment) {
   return {
     isOpening,
     confirmDelete,
+    deleteFile,
     shareFile: () => openCopyWith(shareUri),
     openPdf: () => openCopyWith(documentViewer.openPdf),
     toggleKind: () => save(() => toggleReceipt(store.getState(), attachment)),

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../styles/tokens";
 
-/** A measurable group of fields, spaced like those of a FormScreen. */
+/** A group of fields that `useSectionScroll` can measure. */
 export default function FormSection(viewProps) {
   return <View collapsable={false} style={styles.section} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 14 },
+  section: { gap: spacing.gap },
 });

@@ -13,39 +13,29 @@ function resolveContractor(state, { contractorId, contractorName }, createId) {
   return contractor ?? { id: createId(), name: contractorName };
 }
 
-/** Returns the fields to save for each share. A record deleted during the edit is created anew. */
-function listRecordFields(state, { recordId, initialRecord }, shares, createId) {
-  if (initialRecord && state.records.has(recordId)) {
-    return [{ id: recordId, ...pickChangedFields(shares[0], initialRecord) }];
-  }
-  return shares.map((share, index) => ({
-    ...share,
-    id: index === 0 && !initialRecord ? recordId : createId(),
-  }));
-}
-
-/** Saves the output of `createRecordSchema` and the draft's attachments in one write. */
-export async function saveSubmission(state, { draftForm, submission, createId }) {
+/** The first share is saved as `recordId`, with only its changes if there is an `initialRecord`. */
+async function writeRows(state, { submission, originals, createId }, recordId, initialRecord) {
   const { shares, contractorName, ...commonFields } = submission;
   const contractor = resolveContractor(state, submission, createId);
   const contractorId = contractor?.id ?? null;
-  const fieldsByShare = shares.map((share) => ({ ...commonFields, contractorId, ...share }));
-  const records = listRecordFields(state, draftForm, fieldsByShare, createId);
+  const records = shares.map((share, index) => ({
+    id: index === 0 ? recordId : createId(),
+    ...pickChangedFields({ ...commonFields, contractorId, ...share }, initialRecord),
+  }));
 
   const writes = records.map((fields) => ({ collection: "records", fields }));
   if (contractor && !state.contractors.has(contractorId)) {
     writes.unshift({ collection: "contractors", fields: contractor });
   }
 
-  const originals = listDraftAttachments(state, draftForm.recordId);
   const copies = [];
   try {
-    for (const { id: recordId } of records.slice(1)) {
+    for (const { id } of records.slice(1)) {
       for (const original of originals) {
-        copies.push({ ...(await state.copyStagedAttachment(original)), recordId });
+        copies.push({ ...(await state.copyStagedAttachment(original)), recordId: id });
       }
     }
-    const firstAttachments = originals.map((item) => ({ ...item, recordId: records[0].id }));
+    const firstAttachments = originals.map((item) => ({ ...item, recordId }));
     for (const fields of [...firstAttachments, ...copies]) {
       writes.push({ collection: "attachments", fields });
     }
@@ -54,4 +44,20 @@ export async function saveSubmission(state, { draftForm, submission, createId })
     await state.discardStagedAttachments(copies).catch(noop);
     throw error;
   }
+}
+
+/**
+ * Saves the output of `createRecordSchema` and the draft's attachments in one write. Deletion is
+ * final, so the draft of a record that was deleted meanwhile is saved under a new id.
+ */
+export async function saveSubmission(state, { draftForm, submission, createId }) {
+  const { recordId, initialRecord } = draftForm;
+  const content = { submission, originals: listDraftAttachments(state, recordId), createId };
+  const writeAsNew = () => writeRows(state, content, createId(), null);
+
+  if (initialRecord && !state.records.has(recordId)) return writeAsNew();
+  return writeRows(state, content, recordId, initialRecord).catch((error) => {
+    if (error.code !== "deleted") throw error;
+    return writeAsNew();
+  });
 }
