@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import AmountField from "../../../components/fields/AmountField";
 import DateField from "../../../components/fields/DateField";
 import FieldRow from "../../../components/fields/FieldRow";
+import { useAppStore } from "../../../context/StoreContext";
 import { t } from "../../../locales/i18n";
 
 function getCostLabel({ isRefund, isSplit }) {
@@ -11,11 +12,14 @@ function getCostLabel({ isRefund, isSplit }) {
 
 export default function CostAndDateFields({ control }) {
   const costLabel = useWatch({ control, compute: getCostLabel });
+  const date = useWatch({ control, name: "date" });
+  // A full date fits the field only without the icon.
+  const hasIcon = useAppStore((state) => state.today === date);
 
   return (
     <FieldRow>
       <AmountField control={control} name="cost" label={costLabel} returnKeyType="done" />
-      <DateField control={control} name="date" label={t("quickLog.date")} />
+      <DateField control={control} name="date" label={t("quickLog.date")} hasIcon={hasIcon} />
     </FieldRow>
   );
 }

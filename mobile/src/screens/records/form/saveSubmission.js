@@ -6,7 +6,7 @@ import { findContractorByName } from "../../../domain/recordSuggestions";
 import { selectContractors } from "../../../store/selectors";
 
 /** Returns the contractor to link: a stored row, the fields of a new one, or undefined. */
-function resolveContractor(state, { contractorId, contractorName }, createId) {
+export function resolveContractor(state, { contractorId, contractorName }, createId) {
   if (contractorId !== NEW_CONTRACTOR_ID) return state.contractors.get(contractorId);
   if (!contractorName) return undefined;
   const contractor = findContractorByName(selectContractors(state), contractorName);
