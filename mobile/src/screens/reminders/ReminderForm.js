@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import Button from "../../components/common/Button";
 import FormScreen from "../../components/common/FormScreen";
@@ -35,6 +35,7 @@ export default function ReminderForm({ navigation, route }) {
   const { confirm } = useFeedback();
   const today = useAppStore((state) => state.today);
   const reminder = useAppStore((state) => state.reminders.get(reminderId));
+  const scrollRef = useRef(null);
   const [initialReminder] = useState(reminder);
   const units = useAppStore(selectUnits).filter(
     (unit) => !unit.archived || unit.id === initialReminder?.unitId,
@@ -63,6 +64,11 @@ export default function ReminderForm({ navigation, route }) {
     if (await save(() => store.getState().saveRows(writes), { message })) exitForm();
   }
 
+  // An invalid text field takes the focus, which scrolls to it; the unit chips cannot.
+  function scrollToUnitError(errors) {
+    if (errors.unitIds || errors.unitId) scrollRef.current.scrollTo({ y: 0 });
+  }
+
   async function deleteReminder() {
     const state = store.getState();
     const isConfirmed = await confirm({
@@ -87,6 +93,7 @@ export default function ReminderForm({ navigation, route }) {
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       titleBar={
         <TitleBar leading="close" title={t(`reminderForm.${isNew ? "newTitle" : "editTitle"}`)}>
           {!isNew && (
@@ -104,7 +111,7 @@ export default function ReminderForm({ navigation, route }) {
         <Button
           label={t("reminderForm.save", { count: unitCount })}
           disabled={isExiting}
-          onPress={handleSubmit(saveReminders)}
+          onPress={() => handleSubmit(saveReminders, scrollToUnitError)()}
         />
       }
     >

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from "react-native";
 import DueBadge from "../../components/cards/DueBadge";
 import AppText from "../../components/common/AppText";
+import BadgeRow from "../../components/common/BadgeRow";
 import DetailRow from "../../components/common/DetailRow";
 import Divider from "../../components/common/Divider";
 import SummaryPanel from "../../components/common/SummaryPanel";
@@ -25,7 +25,7 @@ export default function ReminderSummary({ reminder, state, today, unitName }) {
         <AppText role="heading" variant="heading" color="onBrand">
           {title}
         </AppText>
-        <View style={styles.badges}>
+        <BadgeRow>
           <DueBadge
             state={state}
             nextDue={nextDue}
@@ -34,7 +34,7 @@ export default function ReminderSummary({ reminder, state, today, unitName }) {
             tone={state === "overdue" ? "error" : "onBrand"}
           />
           <SyncBadge syncState={reminder.syncState} tone="onBrand" />
-        </View>
+        </BadgeRow>
       </SummaryPanel>
       <Surface>
         <DetailRow
@@ -58,7 +58,3 @@ export default function ReminderSummary({ reminder, state, today, unitName }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 8 },
-});

@@ -11,6 +11,7 @@ import { buildReminderItems } from "../../domain/reminderSchedule";
 import { t } from "../../locales/i18n";
 import { selectActiveUnits, selectReminders } from "../../store/selectors";
 import { spacing } from "../../styles/tokens";
+import SyncNotices from "../account/SyncNotices";
 import AlertsOffNotice from "./AlertsOffNotice";
 import NoReminders from "./NoReminders";
 import ReminderListItem from "./ReminderListItem";
@@ -27,7 +28,8 @@ export default function Reminders({ navigation }) {
 
   if (items.length === 0) {
     return (
-      <ScrollScreen titleBar={<TitleBar title={t("reminders.title")} />} onRefresh={syncNow}>
+      <ScrollScreen titleBar={<TitleBar title={t("tabs.Reminders")} />} onRefresh={syncNow}>
+        <SyncNotices />
         <AlertsOffNotice hasReminders={false} />
         <NoReminders hasUnits={hasUnits} />
       </ScrollScreen>
@@ -45,7 +47,7 @@ export default function Reminders({ navigation }) {
 
   return (
     <Screen>
-      <TitleBar title={t("reminders.title")}>
+      <TitleBar title={t("tabs.Reminders")}>
         <IconButton
           icon="add"
           label={t("reminders.add")}
@@ -57,7 +59,12 @@ export default function Reminders({ navigation }) {
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        ListHeaderComponent={<AlertsOffNotice style={styles.item} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SyncNotices />
+            <AlertsOffNotice />
+          </View>
+        }
         refreshControl={<PullToRefresh onRefresh={syncNow} />}
         // Anchoring would scroll the list after a reminder that moves to another section.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -69,5 +76,6 @@ export default function Reminders({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
+  header: { gap: spacing.gap, paddingBottom: 8 },
   item: { paddingBottom: spacing.gap },
 });

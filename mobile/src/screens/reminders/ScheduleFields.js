@@ -2,17 +2,14 @@ import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import DateField from "../../components/fields/DateField";
 import FieldRow from "../../components/fields/FieldRow";
-import SelectField from "../../components/fields/SelectField";
 import { useAppStore } from "../../context/StoreContext";
-import { useFormat } from "../../context/useFormat";
-import { formatNotifyHour, NOTIFY_HOURS } from "../../domain/notifyHour";
 import { suggestNextDue } from "../../domain/reminderForm";
 import { t } from "../../locales/i18n";
 import IntervalField from "./IntervalField";
+import NotifyHourField from "./NotifyHourField";
 
 /** The due date of a new reminder follows its interval until the user chooses a date. */
 export default function ScheduleFields({ control, setValue, isNew }) {
-  const { languageTag } = useFormat();
   const today = useAppStore((state) => state.today);
   const [followsInterval, setFollowsInterval] = useState(isNew);
   const [intervalCount, intervalUnit] = useWatch({
@@ -35,16 +32,7 @@ export default function ScheduleFields({ control, setValue, isNew }) {
           label={t("reminders.nextDue")}
           onSelect={() => setFollowsInterval(false)}
         />
-        <SelectField
-          control={control}
-          name="notifyHour"
-          label={t("reminders.alertTime")}
-          icon="time-outline"
-          options={NOTIFY_HOURS.map((hour) => ({
-            value: hour,
-            label: formatNotifyHour(hour, languageTag),
-          }))}
-        />
+        <NotifyHourField control={control} />
       </FieldRow>
     </>
   );
