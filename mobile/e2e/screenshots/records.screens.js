@@ -1,41 +1,32 @@
 import { PORTRAIT_JPEG_PATH, SMALL_JPEG_PATH } from "../support/paths";
+import { getButton, INVOICE, openRecord } from "../support/recordSteps";
 import { expect, test } from "./support/test";
-
-const INVOICE = {
-  name: "Invoice #7 (final).pdf",
-  mimeType: "application/pdf",
-  buffer: Buffer.from("%PDF-1.4\n"),
-};
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-async function openRecord(page, unitName, title) {
-  await page.getByRole("button", { name: unitName }).click();
-  await page.getByRole("button", { name: title }).click();
-  await expect(page.getByRole("heading", { name: title })).toBeVisible();
-}
 
 test.describe("with sample data", () => {
   test.beforeEach(async ({ phone }) => {
+    await phone.setClock("2026-12-14T10:00");
     await phone.signIn();
     await phone.loadSampleData();
   });
 
   test("Quick Log and the camera", async ({ page, phone, capture }) => {
     await getButton(page, "Log repair").click();
-    await capture("quick-log-empty");
+    await capture("records/quick-log-empty");
 
     await getButton(page, "Leaking faucet").click();
     await page.getByLabel("Cost").fill("85.50");
     await getButton(page, "Camera").click();
-    await capture("camera");
+    await capture("records/camera");
+    await page.locator(".viewfinder").dispatchEvent("error");
+    await capture("records/camera-failed");
+    await getButton(page, "Retry").click();
     await getButton(page, "Take picture").click();
     await expect(getButton(page, "Done")).toBeEnabled();
-    await capture("camera-picture-taken");
-    await capture("camera-large-text", { textScale: 2 });
+    await capture("records/camera-picture-taken");
+    await capture("records/camera-large-text", { textScale: 2 });
     await getButton(page, "Done").click();
     await page.getByRole("checkbox", { name: "Photo 1 is a receipt" }).click();
-    await capture("quick-log");
+    await capture("records/quick-log");
 
     await phone.chooseFiles(getButton(page, "Gallery"), [PORTRAIT_JPEG_PATH]);
     await expect(getButton(page, "Photo 2")).toBeVisible();
@@ -43,16 +34,16 @@ test.describe("with sample data", () => {
     await page.getByRole("button", { name: "Status, notes and tax" }).click();
     await page.getByRole("switch", { name: "Split between units" }).click();
     await page.getByRole("checkbox", { name: "Garden Cottage" }).click();
-    await capture("quick-log-split", { height: 2100 });
-    await capture("quick-log-large-text", { height: 2800, textScale: 2 });
+    await capture("records/quick-log-split", { height: 2100 });
+    await capture("records/quick-log-large-text", { height: 2800, textScale: 2 });
 
     await getButton(page, "Close").click();
-    await capture("quick-log-discard");
+    await capture("records/quick-log-discard");
 
     await phone.restart();
-    await capture("units-draft");
+    await capture("records/units-draft");
     await page.getByRole("button", { name: "Finish logging" }).click();
-    await capture("quick-log-restored");
+    await capture("records/quick-log-restored");
   });
 
   test("Quick Log errors", async ({ page, phone, capture }) => {
@@ -63,47 +54,47 @@ test.describe("with sample data", () => {
     await page.getByRole("radio", { name: "New" }).click();
     await page.getByLabel("Contractor's name").fill("city locks");
     await getButton(page, "Save repair").click();
-    await capture("quick-log-errors", { height: 1300 });
+    await capture("records/quick-log-errors", { height: 1300 });
   });
 
   test("Record Detail and the viewer", async ({ page, phone, capture }) => {
     await openRecord(page, "Unit 2B", "Furnace rattles");
-    await capture("record-detail");
-    await capture("record-detail-large-text", { height: 1500, textScale: 2 });
+    await capture("records/record-detail");
+    await capture("records/record-detail-large-text", { height: 1500, textScale: 2 });
 
     await phone.setOnline(false);
     await phone.setPermission("camera", "denied");
     await getButton(page, "Add receipt").click();
-    await capture("add-receipt");
+    await capture("records/add-receipt");
     await getButton(page, "Camera").click();
-    await capture("add-receipt-denied");
+    await capture("records/add-receipt-denied");
     await phone.chooseFiles(getButton(page, "PDF"), [INVOICE]);
     await expect(page.getByText("Receipt added")).toBeVisible();
     await expect(page.getByText("Receipt added")).toBeHidden();
-    await capture("record-detail-offline", { height: 1000 });
+    await capture("records/record-detail-offline", { height: 1000 });
 
     await getButton(page, "Receipt 1").click();
-    await capture("viewer");
-    await capture("viewer-large-text", { textScale: 2 });
+    await capture("records/viewer");
+    await capture("records/viewer-large-text", { textScale: 2 });
     await getButton(page, "Next").click();
-    await capture("viewer-pdf");
+    await capture("records/viewer-pdf");
     await getButton(page, "Close").click();
 
     await getButton(page, "Delete record").click();
-    await capture("record-delete");
+    await capture("records/record-delete");
   });
 
   test("a record deleted on another phone", async ({ page, phone, capture }) => {
-    await openRecord(page, "Unit 2B", "Leaking faucet");
+    await openRecord(page, "Unit 2B", "Furnace rattles");
     await getButton(page, "Edit record").click();
-    await capture("quick-log-edit", { height: 1500 });
+    await capture("records/quick-log-edit", { height: 1500 });
 
     const records = await phone.getAppState("records");
-    const { id } = records.find((record) => record.title === "Leaking faucet");
+    const { id } = records.find((record) => record.title === "Furnace rattles");
     await phone.callAction("deleteRow", "records", id);
-    await capture("quick-log-record-deleted");
+    await capture("records/quick-log-record-deleted");
     await getButton(page, "Close").click();
-    await capture("record-detail-deleted");
+    await capture("records/record-detail-deleted");
   });
 });
 
@@ -132,7 +123,7 @@ test("the longest record, with a failed upload", async ({ page, phone, capture }
 
   await openRecord(page, "Upper floor", "Storm damage");
   await expect(getButton(page, "Retry")).toBeVisible();
-  await capture("record-detail-longest-failed", { height: 1100 });
+  await capture("records/record-detail-longest-failed", { height: 1100 });
 });
 
 test("a photo that is unavailable offline", async ({ page, phone, openPhone, capture }) => {
@@ -146,7 +137,7 @@ test("a photo that is unavailable offline", async ({ page, phone, openPhone, cap
   await phone.setOnline(false);
 
   await openRecord(page, "Unit 2B", "Leaking faucet");
-  await capture("record-detail-photo-unavailable");
+  await capture("records/record-detail-photo-unavailable");
   await getButton(page, "Photo 1").click();
-  await capture("viewer-unavailable");
+  await capture("records/viewer-unavailable");
 });
