@@ -86,7 +86,7 @@ const createStyles = (palette) =>
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,
     },
-    trailing: { alignItems: "flex-end", gap: 2 },
+    trailing: { alignItems: "flex-end", gap: 2, marginLeft: "auto" },
     badges: {
       maxWidth: 130,
       flexDirection: "row",

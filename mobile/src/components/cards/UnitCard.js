@@ -8,7 +8,7 @@ import { t } from "../../locales/i18n";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
 import Divider from "../common/Divider";
-import Icon from "../common/Icon";
+import IconCaption from "../common/IconCaption";
 import ListRow from "../common/ListRow";
 import Surface from "../common/Surface";
 import TrailingAmount from "../common/TrailingAmount";
@@ -35,12 +35,12 @@ function UnitCard({ unit, yearCents, openCount, nextReminder, today, onPress }) 
       />
       <Divider />
       <View style={styles.footer}>
-        <View style={styles.reminder}>
-          <Icon name="alarm-outline" size={16} color={reminderColor} />
-          <AppText variant="captionStrong" color={reminderColor} style={styles.reminderText}>
-            {reminderText}
-          </AppText>
-        </View>
+        <IconCaption
+          icon="alarm-outline"
+          text={reminderText}
+          color={reminderColor}
+          style={styles.reminder}
+        />
         {openCount > 0 ? (
           <Badge label={t("unitCard.openCount", { count: openCount })} tone="warning" />
         ) : (
@@ -57,13 +57,5 @@ export default memo(UnitCard);
 
 const styles = StyleSheet.create({
   footer: { minHeight: 24, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
-  reminder: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: "62%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-  },
-  reminderText: { flex: 1 },
+  reminder: { flexGrow: 1, flexShrink: 1, flexBasis: "62%" },
 });

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   touchable: { minHeight: sizes.touchTarget, justifyContent: "center", gap: 3, paddingVertical: 6 },
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: "45%" },
-  value: { flexShrink: 1 },
+  value: { maxWidth: "100%" },
 });

@@ -4,28 +4,36 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
 import Touchable from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
 /**
  * A row in a Surface or Sheet: an optional tile, a title and subtitle, then `trailing`.
  * With `onPress` the row is a button, and `trailing` defaults to a chevron.
  */
 export default function ListRow({ icon, initials, tone, title, subtitle, trailing, ...props }) {
+  const isLargeText = useIsLargeText();
   const Container = props.onPress ? Touchable : View;
 
   return (
     <Container style={styles.row} {...props}>
-      {Boolean(icon || initials) && <IconTile icon={icon} initials={initials} tone={tone} />}
+      {Boolean(icon || initials) && !isLargeText && (
+        <IconTile icon={icon} initials={initials} tone={tone} />
+      )}
       <View style={styles.content}>
         <View style={styles.titles}>
           <AppText
             variant="rowTitle"
             color={tone === "error" ? "errorForeground" : "textPrimary"}
-            numberOfLines={3}
+            numberOfLines={isLargeText ? undefined : 3}
           >
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={4}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={isLargeText ? undefined : 4}
+            >
               {subtitle}
             </AppText>
           )}

@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
-import AppText from "../../components/common/AppText";
-import Icon from "../../components/common/Icon";
+import IconCaption from "../../components/common/IconCaption";
 import Notice from "../../components/common/Notice";
 import { useAppStore } from "../../context/StoreContext";
 import { t } from "../../locales/i18n";
@@ -17,19 +15,12 @@ export default function SyncNotices() {
 
   return (
     <>
-      {(!isOnline || isFirstDownload) && (
-        <View style={styles.line}>
-          <Icon
-            name={isOnline ? "cloud-download-outline" : "cloud-offline-outline"}
-            size={16}
-            color="textSecondary"
-          />
-          <AppText variant="caption" color="textSecondary" style={styles.text}>
-            {isOnline
-              ? t("syncNotice.downloading", { count: downloadedRowCount })
-              : t("syncNotice.offline")}
-          </AppText>
-        </View>
+      {!isOnline && <IconCaption icon="cloud-offline-outline" text={t("syncNotice.offline")} />}
+      {isOnline && isFirstDownload && (
+        <IconCaption
+          icon="cloud-download-outline"
+          text={t("syncNotice.downloading", { count: downloadedRowCount })}
+        />
       )}
       {failedCount > 0 && (
         <Notice
@@ -43,8 +34,3 @@ export default function SyncNotices() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: 6 },
-  text: { flex: 1 },
-});

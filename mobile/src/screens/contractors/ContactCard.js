@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/common/AppText";
 import Button from "../../components/common/Button";
-import DetailRow from "../../components/common/DetailRow";
+import IconCaption from "../../components/common/IconCaption";
 import Surface from "../../components/common/Surface";
 import { useOpenUrl } from "../../context/useOpenUrl";
 import { getContactUrls } from "../../domain/contactUrls";
@@ -16,8 +16,8 @@ export default function ContactCard({ contractor, onEdit }) {
 
   return (
     <Surface>
-      {Boolean(phone) && <DetailRow label={t("contractorForm.phone")} value={phone} />}
-      {Boolean(email) && <DetailRow label={t("contractorForm.email")} value={email} />}
+      {Boolean(phone) && <IconCaption icon="call-outline" text={phone} />}
+      {Boolean(email) && <IconCaption icon="mail-outline" text={email} />}
       {Boolean(notes) && <AppText selectable>{notes}</AppText>}
       <View style={styles.actions}>
         {actions.map(([action, url]) => (

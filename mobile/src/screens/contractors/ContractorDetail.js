@@ -80,6 +80,7 @@ export default function ContractorDetail({ navigation, route }) {
       <RecordTimeline
         records={records}
         showsUnit
+        showsContractor={false}
         header={
           <>
             <RecordTotalPanel

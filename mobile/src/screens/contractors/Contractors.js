@@ -1,18 +1,15 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
+import ContractorCard from "../../components/cards/ContractorCard";
 import BottomBar from "../../components/common/BottomBar";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
-import ListRow from "../../components/common/ListRow";
 import Screen from "../../components/common/Screen";
 import ScrollScreen from "../../components/common/ScrollScreen";
-import Surface from "../../components/common/Surface";
 import TitleBar from "../../components/common/TitleBar";
-import TrailingAmount from "../../components/common/TrailingAmount";
 import ToolboxIllustration from "../../components/illustrations/ToolboxIllustration";
 import { useAppStore } from "../../context/StoreContext";
-import { getInitials } from "../../domain/initials";
 import { sumCentsBy } from "../../domain/totals";
 import { t } from "../../locales/i18n";
 import { selectContractors, selectRecords } from "../../store/selectors";
@@ -48,24 +45,12 @@ export default function Contractors({ navigation }) {
 
   function renderContractor({ item: contractor }) {
     return (
-      <Surface
+      <ContractorCard
+        contractor={contractor}
+        totalCents={totals.get(contractor.id) ?? 0}
         onPress={() => navigation.navigate("ContractorDetail", { contractorId: contractor.id })}
         style={styles.card}
-      >
-        <ListRow
-          initials={getInitials(contractor.name)}
-          title={contractor.name}
-          subtitle={[contractor.trade, contractor.phone, contractor.email]
-            .filter(Boolean)
-            .join("\n")}
-          trailing={
-            <TrailingAmount
-              cents={totals.get(contractor.id) ?? 0}
-              caption={t("contractors.paid")}
-            />
-          }
-        />
-      </Surface>
+      />
     );
   }
 

@@ -21,6 +21,7 @@ import { sizes, spacing } from "../../styles/tokens";
 export default function RecordTimeline({
   records,
   showsUnit = false,
+  showsContractor = true,
   header,
   empty,
   onPressRecord,
@@ -51,7 +52,7 @@ export default function RecordTimeline({
       <RecordCard
         record={record}
         unitName={showsUnit ? units.get(record.unitId)?.name : undefined}
-        contractorName={contractors.get(record.contractorId)?.name}
+        contractorName={showsContractor ? contractors.get(record.contractorId)?.name : undefined}
         syncState={getRecordSyncState(record, attachments)}
         hasReceipt={attachments.some(isReceipt)}
         isFirst={isFirst}

@@ -1,9 +1,11 @@
 import { useMemo, useState } from "react";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
+import IconButton from "../../components/common/IconButton";
 import ScrollScreen from "../../components/common/ScrollScreen";
 import Surface from "../../components/common/Surface";
 import TitleBar from "../../components/common/TitleBar";
+import { useIsLargeText } from "../../components/common/useIsLargeText";
 import SwitchRow from "../../components/fields/SwitchRow";
 import ChartIllustration from "../../components/illustrations/ChartIllustration";
 import { useAppStore } from "../../context/StoreContext";
@@ -17,6 +19,7 @@ import TaxSummary from "./TaxSummary";
 import YearPanel from "./YearPanel";
 
 export default function Spending({ navigation }) {
+  const isLargeText = useIsLargeText();
   const records = useAppStore(selectRecords);
   const hasUnits = useAppStore((state) => selectActiveUnits(state).length > 0);
   const today = useAppStore((state) => state.today);
@@ -46,17 +49,21 @@ export default function Spending({ navigation }) {
     );
   }
 
+  const exportButtonProps = {
+    label: t("spending.export"),
+    icon: "share-outline",
+    onPress: () => navigation.navigate("Export", { year: selectedYear ?? undefined }),
+  };
+
   return (
     <ScrollScreen
       titleBar={
         <TitleBar title={t("tabs.Spending")}>
-          <Button
-            label={t("spending.export")}
-            icon="share-outline"
-            variant="secondary"
-            isCompact
-            onPress={() => navigation.navigate("Export", { year: selectedYear ?? undefined })}
-          />
+          {isLargeText ? (
+            <IconButton {...exportButtonProps} />
+          ) : (
+            <Button {...exportButtonProps} variant="secondary" isCompact />
+          )}
         </TitleBar>
       }
       onRefresh={syncNow}

@@ -4,6 +4,7 @@ import SpendLineChart from "../../components/charts/SpendLineChart";
 import AppText from "../../components/common/AppText";
 import PanelAmount from "../../components/common/PanelAmount";
 import SummaryPanel from "../../components/common/SummaryPanel";
+import { useIsLargeText } from "../../components/common/useIsLargeText";
 import { useAppStore } from "../../context/StoreContext";
 import { useFormat } from "../../context/useFormat";
 import { sumCents } from "../../domain/totals";
@@ -12,24 +13,25 @@ import { t } from "../../locales/i18n";
 
 function UnitTotalsPanel({ records }) {
   const { formatCents } = useFormat();
+  const isLargeText = useIsLargeText();
   const today = useAppStore((state) => state.today);
 
   return (
     <SummaryPanel>
-      <View style={styles.totals}>
+      <View style={!isLargeText && styles.totals}>
         <View accessible>
           <AppText variant="captionStrong" color="onBrand">
             {t("unitDetail.thisYear")}
           </AppText>
-          <PanelAmount maxFontSize={30} widthShare={0.56}>
+          <PanelAmount maxFontSize={30} widthShare={isLargeText ? 1 : 0.56}>
             {formatCents(summarizeUnit(records, today).yearCents)}
           </PanelAmount>
         </View>
-        <View accessible style={styles.allTime}>
+        <View accessible style={!isLargeText && styles.allTime}>
           <AppText variant="captionStrong" color="onBrand">
             {t("unitDetail.allTime")}
           </AppText>
-          <PanelAmount maxFontSize={19} widthShare={0.38}>
+          <PanelAmount maxFontSize={19} widthShare={isLargeText ? 1 : 0.38}>
             {formatCents(sumCents(records))}
           </PanelAmount>
         </View>

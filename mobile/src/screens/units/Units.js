@@ -38,6 +38,8 @@ export default function Units({ navigation }) {
     [units, recordsByUnit, today],
   );
   const activeSummaries = summaries.filter(({ unit }) => !unit.archived);
+  const archivedSummaries = summaries.filter(({ unit }) => unit.archived);
+  const hasArchivedSpending = archivedSummaries.some((summary) => summary.yearCents !== 0);
   const hasActiveUnits = activeSummaries.length > 0;
   // The total includes archived units, so that it equals the total in Spending.
   const yearCents = sumBy(summaries, (summary) => summary.yearCents);
@@ -81,7 +83,9 @@ export default function Units({ navigation }) {
         <>
           <SummaryPanel>
             <AppText variant="captionStrong" color="onBrand">
-              {t("units.spentInYear", { year: getYear(today) })}
+              {t(hasArchivedSpending ? "units.spentInYearWithArchived" : "units.spentInYear", {
+                year: getYear(today),
+              })}
             </AppText>
             <PanelAmount>{formatCents(yearCents)}</PanelAmount>
             <BadgeRow>
@@ -114,10 +118,7 @@ export default function Units({ navigation }) {
       ) : (
         <UnitsEmptyState hasArchivedUnits={units.length > 0} />
       )}
-      <ArchivedUnits
-        summaries={summaries.filter(({ unit }) => unit.archived)}
-        onPressUnit={openUnit}
-      />
+      <ArchivedUnits summaries={archivedSummaries} onPressUnit={openUnit} />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,25 @@
+import { getInitials } from "../../domain/initials";
+import { t } from "../../locales/i18n";
+import Divider from "../common/Divider";
+import IconCaption from "../common/IconCaption";
+import ListRow from "../common/ListRow";
+import Surface from "../common/Surface";
+import TrailingAmount from "../common/TrailingAmount";
+
+export default function ContractorCard({ contractor, totalCents, ...surfaceProps }) {
+  const { name, trade, phone, email } = contractor;
+
+  return (
+    <Surface {...surfaceProps}>
+      <ListRow
+        initials={getInitials(name)}
+        title={name}
+        subtitle={trade}
+        trailing={<TrailingAmount cents={totalCents} caption={t("contractors.paid")} />}
+      />
+      {Boolean(phone || email) && <Divider />}
+      {Boolean(phone) && <IconCaption icon="call-outline" text={phone} numberOfLines={1} />}
+      {Boolean(email) && <IconCaption icon="mail-outline" text={email} numberOfLines={1} />}
+    </Surface>
+  );
+}
