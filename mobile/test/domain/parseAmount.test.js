@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { MAX_COST_CENTS } from "../../src/domain/limits";
 import { formatMoney } from "../../src/domain/money";
 import { parseAmount } from "../../src/domain/parseAmount";

@@ -108,7 +108,7 @@ describe("Settings", () => {
 
   test("turns off overdue emails", async () => {
     await openSettings();
-    await pressControl("Backup email", "switch");
+    await pressControl("Overdue emails", "switch");
     await act(() => phone.store.getState().syncNow());
 
     expect(phone.server.getUser().overdueEmailsEnabled).toBe(false);

@@ -50,6 +50,16 @@ describe("Spending", () => {
 
     expect(screen.getByRole("button", { name: "Repairs" })).toHaveTextContent(/\$100\.00/);
   });
+
+  test("adds a missing receipt from the tax summary", async () => {
+    phone.device.gallery.queueImages([phone.device.imageProcessor.putImage()]);
+    await pressControl("Tax summary", "switch");
+    await pressControl("Add");
+    await pressControl("Faucet");
+    await pressControl("Gallery");
+
+    expect(await screen.findByText("Every receipt is in")).toBeOnTheScreen();
+  });
 });
 
 describe("Contractors", () => {

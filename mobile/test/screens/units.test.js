@@ -143,6 +143,17 @@ describe("a unit with records", () => {
     expect(screen.getByText("This unit is gone")).toBeOnTheScreen();
   });
 
+  test("offers a way back when a screen fails to render", async () => {
+    const consoleError = jest.spyOn(console, "error").mockImplementation();
+    const { units } = phone.store.getState();
+    act(() => phone.store.setState({ units: new Map([[unit.id, { ...unit, name: null }]]) }));
+    act(() => phone.store.setState({ units }));
+    consoleError.mockRestore();
+    await pressControl("Back to my units");
+
+    expect(await screen.findByText("Unit 2B")).toBeOnTheScreen();
+  });
+
   test("is searched with the total of the results", async () => {
     await pressControl("Search");
     await enterText("Search repairs", "2b");
