@@ -1,7 +1,11 @@
 // Each action receives `{world, phone, state}` and does nothing when it has no row to act on.
+import { delay } from "es-toolkit";
 import { PARENTS } from "../../src/sync/collections";
 import { TEST_EMAIL } from "../support/inMemoryServer";
 import { stagePhoto } from "../support/sampleRows";
+
+// Short enough that the first step's request is often still in flight.
+const MAX_FOLLOW_UP_DELAY_MS = 1500;
 
 /** Fields that always receive a value used nowhere else. */
 export const TEXT_FIELDS = {
@@ -92,6 +96,21 @@ async function moveToUnit(context) {
   if (unitId) await editRandomRow(context, collection, { unitId });
 }
 
+/** Edits a record, moves it to another unit and deletes its previous unit, in quick succession. */
+async function moveAndDeleteUnit(context) {
+  const { world, phone, state } = context;
+  const record = state.records.get(pickId(context, "records"));
+  const unitId = pickId(context, "units");
+  if (!record || record.unitId === unitId) return;
+  const editRecord = (fields) =>
+    saveRows(context, { collection: "records", fields: { id: record.id, ...fields } });
+  await editRecord({ notes: world.createUniqueText("notes") });
+  await delay(world.random.nextInteger(MAX_FOLLOW_UP_DELAY_MS));
+  await editRecord({ unitId });
+  if (!phone.store.getState().units.has(record.unitId)) return;
+  await world.history.deleteRow(phone.store, "units", record.unitId);
+}
+
 const changeContractor = (context) =>
   editRandomRow(context, "records", { contractorId: pickId(context, "contractors") });
 
@@ -141,12 +160,13 @@ function restoreServer({ world: { server, random, backups } }) {
 
 /** Each action appears as many times as its weight. */
 export const WEIGHTED_ACTIONS = [
-  [addUnit, 5],
+  [addUnit, 6],
   [addReminder, 4],
   [logRepair, 14],
   [addPhoto, 6],
   [editText, 24],
   [moveToUnit, 8],
+  [moveAndDeleteUnit, 2],
   [changeContractor, 3],
   [changePhotoKind, 4],
   [viewPhoto, 2],
@@ -157,6 +177,6 @@ export const WEIGHTED_ACTIONS = [
   [terminateApp, 2],
   [fillStorage, 2],
   [backUpServer, 3],
-  [restoreServer, 1],
+  [restoreServer, 2],
   [revokeSessions, 1],
 ].flatMap(([action, weight]) => Array(weight).fill(action));
