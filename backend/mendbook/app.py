@@ -1,17 +1,30 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
+from mendbook.adapters.identity_provider import IdentityProvider
 from mendbook.adapters.mailer import Mailer
 from mendbook.adapters.media_storage import MediaStorage
 from mendbook.database.change_listener import ChangeListener
 from mendbook.database.connections import Database
-from mendbook.routes import account, attachments, email_sign_in, health, rows, sync, updates
+from mendbook.jobs.scheduler import schedule_jobs
+from mendbook.routes import (
+    account,
+    attachments,
+    email_sign_in,
+    health,
+    rows,
+    social_sign_in,
+    sync,
+    unsubscribe,
+    updates,
+)
 from mendbook.routes.error_handling import add_error_handling
 from mendbook.schemas.errors import ErrorBody
+from mendbook.schemas.social_sign_in import ProviderName
 from mendbook.services import Services
 from mendbook.settings import Settings
 
@@ -24,12 +37,21 @@ ROUTERS = (
     attachments.router,
     account.router,
     email_sign_in.router,
+    social_sign_in.router,
+    social_sign_in.browser_router,
+    unsubscribe.router,
     updates.router,
     health.router,
 )
 
 
-def create_app(settings: Settings, *, mailer: Mailer, app_url: str = APP_URL) -> FastAPI:
+def create_app(
+    settings: Settings,
+    *,
+    mailer: Mailer,
+    identity_providers: Mapping[ProviderName, IdentityProvider] | None = None,
+    app_url: str = APP_URL,
+) -> FastAPI:
     """Build the application. A sign-in through the browser ends with a redirect to `app_url`."""
     database = Database(settings.database_url)
     app = create_api()
@@ -38,6 +60,7 @@ def create_app(settings: Settings, *, mailer: Mailer, app_url: str = APP_URL) ->
         database=database,
         change_listener=ChangeListener(database),
         mailer=mailer,
+        identity_providers=identity_providers or {},
         media_storage=MediaStorage(
             settings.media_directory, settings.media_encryption_key.get_secret_value()
         ),
@@ -72,5 +95,6 @@ def create_api() -> FastAPI:
 async def run_services(app: FastAPI) -> AsyncIterator[None]:
     services: Services = app.state.services
     async with services.change_listener.run():
-        yield
+        with schedule_jobs(services):
+            yield
     await services.database.close()

@@ -13,6 +13,29 @@ class InvalidCodeError(ApiError):
     code = "invalid_code"
 
 
+class SocialSignInError(ApiError):
+    """In the browser, `code` becomes the `error` parameter of the redirect to the app."""
+
+    status_code = 400
+    code = "failed"
+
+
+class SignInCancelledError(SocialSignInError):
+    code = "cancelled"
+
+
+class EmailUnverifiedError(SocialSignInError):
+    code = "email_unverified"
+
+
+class EmailInUseError(SocialSignInError):
+    status_code = 409
+    code = "email_in_use"
+
+    def __init__(self) -> None:
+        super().__init__("The address has an account, and the provider is not authoritative for it")
+
+
 class UnauthorizedError(ApiError):
     status_code = 401
     code = "unauthorized"

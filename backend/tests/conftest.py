@@ -3,6 +3,7 @@ from contextlib import ExitStack
 import pytest
 
 from tests.support.servers import create_migrated_database, run_server
+from tests.support.social_sign_in import run_social_server
 
 
 @pytest.fixture(scope="session")
@@ -13,6 +14,13 @@ def server(tmp_path_factory):
         run_server(database_url, tmp_path_factory.mktemp("media")) as shared_server,
     ):
         yield shared_server
+
+
+@pytest.fixture(scope="module")
+def social_server(tmp_path_factory):
+    """A server with Google and Apple sign-in, against an OpenID provider on loopback."""
+    with run_social_server(tmp_path_factory.mktemp("media")) as module_server:
+        yield module_server
 
 
 @pytest.fixture

@@ -10,6 +10,9 @@ import pytest
 from dev.databases import execute_sql
 from tests.support.concurrency import TIMEOUT_SECONDS
 from tests.support.processes import run_python, start_process
+from tests.support.social_sign_in import read_app_redirect, read_form, redeem_code, start_flow
+
+PREVIEW_URL = "http://localhost/sign-in.html"
 
 
 def read_output_value(process, pattern):
@@ -18,7 +21,8 @@ def read_output_value(process, pattern):
 
 @pytest.fixture
 def dev_server():
-    with start_process([sys.executable, "-m", "dev", "--temporary", "--port=0"]) as process:
+    arguments = ["--temporary", "--port=0", f"--app-url={PREVIEW_URL}"]
+    with start_process([sys.executable, "-m", "dev", *arguments]) as process:
         yield SimpleNamespace(
             process=process,
             database_url=read_output_value(process, "DATABASE_URL=(.+)"),
@@ -27,16 +31,31 @@ def dev_server():
         )
 
 
-def test_dev_route_returns_a_working_code(dev_server):
-    with httpx2.Client(base_url=dev_server.url, timeout=TIMEOUT_SECONDS, trust_env=False) as http:
-        http.post("/auth/email/start", json={"email": "dana@example.com"})
-        sent_code = http.get("/dev/sign-in-code", params={"email": "Dana@example.com"}).json()
-
-        assert http.post("/auth/email/verify", json=sent_code).status_code == 200
+@pytest.fixture
+def http(dev_server):
+    with httpx2.Client(base_url=dev_server.url, timeout=TIMEOUT_SECONDS, trust_env=False) as client:
+        yield client
 
 
-def test_dev_route_is_absent_from_the_application(server, phone):
-    response = server.http.get("/dev/sign-in-code", params={"email": phone.user["email"]})
+def test_dev_route_returns_a_working_code(http):
+    http.post("/auth/email/start", json={"email": "dana@example.com"})
+    sent_code = http.get("/dev/sign-in-code", params={"email": "Dana@example.com"}).json()
+
+    assert http.post("/auth/email/verify", json=sent_code).status_code == 200
+
+
+def test_fake_provider_returns_a_phone_to_the_app_instead_of_the_preview(http):
+    page = http.send(start_flow(http, "apple").next_request)
+    action, fields = read_form(page.text)
+
+    code = read_app_redirect(http.get(action, params=fields))["code"]
+
+    assert redeem_code(http, code).json()["user"]["email"] == "dana@example.com"
+
+
+@pytest.mark.parametrize("path", ["/dev/sign-in-code", "/dev/providers/google"])
+def test_dev_route_is_absent_from_the_application(server, phone, path):
+    response = server.http.get(path, params={"email": phone.user["email"]})
 
     assert response.status_code == 404
 

@@ -11,6 +11,7 @@ import os
 import shutil
 from collections.abc import Iterable
 from contextlib import suppress
+from datetime import UTC, datetime
 from pathlib import Path
 from typing import Literal, get_args
 from uuid import UUID, uuid4
@@ -26,6 +27,7 @@ FileSize = Literal["full", "thumbnail"]
 FORMAT_VERSION = b"\x01"
 NONCE_BYTES = 12
 HEADER_BYTES = len(FORMAT_VERSION) + NONCE_BYTES
+UUID_GLOB = "-".join("[0-9a-f]" * digit_count for digit_count in (8, 4, 4, 4, 12))
 
 
 class MediaStorage:
@@ -66,6 +68,26 @@ class MediaStorage:
     async def remove_account(self, owner_id: UUID) -> None:
         with suppress(FileNotFoundError):
             await asyncio.to_thread(shutil.rmtree, self._directory / str(owner_id))
+
+    async def remove_temporary_files(self, owner_id: UUID, written_before: datetime) -> None:
+        """Remove the partial files of interrupted writes."""
+        for path in await find_paths(self._directory / str(owner_id), f"{UUID_GLOB}.tmp"):
+            written_at = await get_write_time(path)
+            if written_at and written_at < written_before:
+                await remove_file(path)
+
+    async def list_owner_ids(self) -> set[UUID]:
+        return {UUID(path.name) for path in await find_paths(self._directory, UUID_GLOB)}
+
+    async def list_attachment_ids(self, owner_id: UUID) -> set[str]:
+        paths = await find_paths(self._directory / str(owner_id), f"{UUID_GLOB}.*")
+        names = (path.name.split(".", 1) for path in paths)
+        return {attachment_id for attachment_id, size in names if size in get_args(FileSize)}
+
+    async def get_write_times(self, owner_id: UUID, attachment_id: str) -> list[datetime]:
+        """Return the modification time of each file that the attachment has."""
+        paths = [self._get_path(owner_id, attachment_id, size) for size in get_args(FileSize)]
+        return [written_at for path in paths if (written_at := await get_write_time(path))]
 
     def _get_path(self, owner_id: UUID, attachment_id: str, size: FileSize) -> Path:
         return self._directory / str(owner_id) / f"{attachment_id}.{size}"
@@ -111,6 +133,17 @@ def sync_directory(directory: Path) -> None:
         os.fsync(descriptor)
     finally:
         os.close(descriptor)
+
+
+async def find_paths(directory: Path, pattern: str) -> list[Path]:
+    return await asyncio.to_thread(lambda: list(directory.glob(pattern)))
+
+
+async def get_write_time(path: Path) -> datetime | None:
+    try:
+        return datetime.fromtimestamp(await aiofiles.os.path.getmtime(path), UTC)
+    except FileNotFoundError:
+        return None
 
 
 async def remove_file(path: Path) -> None:

@@ -79,5 +79,11 @@ def decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
 
 async def revoke_session(database: Database, caller: Caller) -> None:
     async with database.begin() as connection:
+        # Takes over from the session's last_used_at as evidence of a sync, for the overdue email.
+        await connection.execute(
+            update(users)
+            .where(users.c.id == caller.user.id)
+            .values(last_signed_out_at=datetime.now(UTC))
+        )
         await connection.execute(delete(sessions).where(sessions.c.id == caller.session_id))
         await signal_clients(connection, caller.user.id)

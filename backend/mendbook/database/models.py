@@ -12,6 +12,7 @@ from sqlalchemy import (
     ForeignKeyConstraint,
     Index,
     Integer,
+    LargeBinary,
     MetaData,
     Table,
     Text,
@@ -70,17 +71,29 @@ def define_parent_key(column_name: str, parent_name: str, **options: Any) -> For
 # Holds exactly one row.
 sync_epoch = Table("sync_epoch", metadata, Column("epoch", Uuid, primary_key=True))
 
+# Holds at most one row, by which the file removal job detects a restore.
+media_checkpoint = Table(
+    "media_checkpoint",
+    metadata,
+    Column("epoch", Uuid, primary_key=True),
+    define_instant("continuous_since"),
+    define_instant("last_run_at"),
+)
+
 users = Table(
     "users",
     metadata,
     Column("id", Uuid, primary_key=True),
     Column("email", Text, nullable=False, unique=True),
+    # False while only a provider that is not authoritative for the address has vouched for it.
+    Column("is_email_confirmed", Boolean, nullable=False, server_default="true"),
     Column("currency", Text, nullable=False),
     Column("overdue_emails_enabled", Boolean, nullable=False, server_default="true"),
     Column("push_token", Text),
     # The latest revision given to any of the user's rows.
     Column("revision", BigInteger, nullable=False, server_default="0"),
     define_instant("created_at"),
+    Column("last_signed_out_at", DateTime(timezone=True)),
 )
 
 deleted_accounts = Table("deleted_accounts", metadata, Column("id", Uuid, primary_key=True))
@@ -99,6 +112,42 @@ sign_in_codes = Table(
     Column("email_hash", Text, primary_key=True),
     Column("code_hash", Text, nullable=False),
     Column("attempt_count", Integer, nullable=False),
+    define_instant("expires_at"),
+)
+
+identities = Table(
+    "identities",
+    metadata,
+    Column("provider", Text, primary_key=True),
+    Column("subject", Text, primary_key=True),
+    Column("user_id", Uuid, ForeignKey("users.id", ondelete="CASCADE"), nullable=False, index=True),
+    # Whether the provider was authoritative for the user's address when the link was made.
+    Column("is_authoritative", Boolean, nullable=False),
+    Column("encrypted_refresh_token", LargeBinary),
+)
+
+# A social sign-in that is waiting for the provider's callback.
+oauth_states = Table(
+    "oauth_states",
+    metadata,
+    Column("state_hash", Text, primary_key=True),
+    Column("provider", Text, nullable=False),
+    Column("nonce", Text, nullable=False),
+    Column("provider_code_verifier", Text, nullable=False),
+    Column("app_code_challenge", Text, nullable=False),
+    define_instant("expires_at"),
+)
+
+# A verified identity that is waiting for the app to redeem its code.
+social_codes = Table(
+    "social_codes",
+    metadata,
+    Column("code_hash", Text, primary_key=True),
+    Column("provider", Text, nullable=False),
+    Column("encrypted_identity", LargeBinary, nullable=False),
+    # Lets account deletion find the row.
+    Column("email_hash", Text, nullable=False),
+    Column("app_code_challenge", Text, nullable=False),
     define_instant("expires_at"),
 )
 
@@ -145,6 +194,16 @@ reminders = define_synced_table(
     Column("last_done_at", Date),
     *define_edit_times(),
     define_parent_key("unit_id", "units", ondelete="CASCADE"),
+)
+
+# The latest due date of each reminder that an overdue email was sent for.
+overdue_notices = Table(
+    "overdue_notices",
+    metadata,
+    Column("owner_id", Uuid, primary_key=True),
+    Column("reminder_id", Uuid, primary_key=True),
+    Column("due_date", Date, nullable=False),
+    define_parent_key("reminder_id", "reminders", ondelete="CASCADE"),
 )
 
 records = define_synced_table(

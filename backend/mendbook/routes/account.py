@@ -1,4 +1,7 @@
+from fastapi import BackgroundTasks
+
 from mendbook.controllers import accounts
+from mendbook.controllers.provider_tokens import revoke_provider_tokens
 from mendbook.controllers.sessions import revoke_session
 from mendbook.routes.dependencies import AppServices, CurrentCaller
 from mendbook.routes.route_classes import create_authenticated_router
@@ -18,5 +21,9 @@ async def update_account(body: AccountUpdate, caller: CurrentCaller, services: A
 
 
 @router.delete("/account", status_code=204)
-async def delete_account(caller: CurrentCaller, services: AppServices) -> None:
-    await accounts.delete_account(services, caller.user.id)
+async def delete_account(
+    caller: CurrentCaller, services: AppServices, background_tasks: BackgroundTasks
+) -> None:
+    provider_tokens = await accounts.delete_account(services, caller.user.id)
+    # Runs after the response, so an unresponsive provider cannot delay it.
+    background_tasks.add_task(revoke_provider_tokens, services, provider_tokens)

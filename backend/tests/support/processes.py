@@ -11,7 +11,7 @@ BACKEND_DIRECTORY = Path(__file__).parents[2]
 
 
 @contextmanager
-def start_process(command, environment=None, **options):
+def start_process(command, environment=None, timeout_seconds=TIMEOUT_SECONDS, **options):
     """Yield a process whose `stdout` also has its standard error. A hung process is killed."""
     with subprocess.Popen(
         command,
@@ -22,7 +22,7 @@ def start_process(command, environment=None, **options):
         text=True,
         **options,
     ) as process:
-        watchdog = Timer(TIMEOUT_SECONDS, process.kill)
+        watchdog = Timer(timeout_seconds, process.kill)
         watchdog.start()
         try:
             yield process

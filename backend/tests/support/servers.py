@@ -21,10 +21,11 @@ from tests.support.rows import create_email
 
 
 class Server:
-    def __init__(self, settings, mailer, http):
+    def __init__(self, settings, mailer, http, identity_providers=None):
         self.settings = settings
         self.mailer = mailer
         self.http = http
+        self.identity_providers = identity_providers
 
     def start_sign_in(self, email):
         return self.http.post("/auth/email/start", json={"email": email})
@@ -102,13 +103,14 @@ def run_server(database_url, media_directory, **setting_overrides):
         settings = create_dev_settings(database_url, media_directory, str(http.base_url))
         settings = settings.model_copy(update=setting_overrides)
         mailer = ConsoleMailer()
-        config = uvicorn.Config(create_app(settings, mailer=mailer), log_config=None)
+        app = create_app(settings, mailer=mailer)
+        config = uvicorn.Config(app, log_config=None)
         uvicorn_server = uvicorn.Server(config)
         thread = Thread(target=uvicorn_server.run, args=([listening_socket],), daemon=True)
         thread.start()
         try:
             http.get("/health").raise_for_status()
-            yield Server(settings, mailer, http)
+            yield Server(settings, mailer, http, app.state.services.identity_providers)
         finally:
             uvicorn_server.should_exit = True
             thread.join(TIMEOUT_SECONDS)
