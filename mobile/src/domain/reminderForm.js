@@ -7,7 +7,8 @@ import {
   createOptionalTextSchema,
   createRequiredTextSchema,
 } from "./fieldSchemas";
-import { MAX_INTERVAL_COUNT, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from "./limits";
+import { MAX_INTERVAL_COUNT, MAX_NOTES_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from "./limits";
+import { NEW_CONTRACTOR_ID } from "./recordForm";
 import { addInterval, INTERVAL_UNITS } from "./reminderSchedule";
 import { REMINDER_TEMPLATES } from "./reminderTemplates";
 import { ROW_DEFAULTS } from "./rowDefaults";
@@ -95,15 +96,20 @@ export function createReminderSchema(units, initialReminder) {
     }));
 }
 
-/** The record's fields are validated only when a record is to be logged. */
+/** A field that the form hides is not validated. */
 export function createCompletionSchema(locale) {
-  return z.discriminatedUnion("logsRecord", [
-    z.object({ logsRecord: z.literal(false) }),
-    z.object({
-      logsRecord: z.literal(true),
-      costCents: createAmountSchema(locale),
-      contractorId: z.string().nullable(),
-      notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
-    }),
-  ]);
+  return z.preprocess(
+    (values) =>
+      values.contractorId === NEW_CONTRACTOR_ID ? values : { ...values, contractorName: "" },
+    z.discriminatedUnion("logsRecord", [
+      z.object({ logsRecord: z.literal(false) }),
+      z.object({
+        logsRecord: z.literal(true),
+        costCents: createAmountSchema(locale),
+        contractorId: z.string().nullable(),
+        contractorName: createOptionalTextSchema(MAX_TEXT_LENGTH),
+        notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
+      }),
+    ]),
+  );
 }

@@ -137,6 +137,32 @@ describe("Done", () => {
     );
   });
 
+  test("links a contractor that is added in the form", async () => {
+    await addAirFilter();
+    await pressOnRemindersTab(/^Done/);
+
+    await pressControl("New", "radio");
+    await enterText(/name/i, "Northside Heating");
+    await pressControl("Mark done");
+
+    await findDoneToast();
+    const [{ contractorId }] = listRows("records");
+    expect(listRows("contractors")).toMatchObject([
+      { id: contractorId, name: "Northside Heating" },
+    ]);
+  });
+
+  test("with a cost offers the new record for a receipt", async () => {
+    await addAirFilter();
+    await pressOnRemindersTab(/^Done/);
+    await enterText("Cost", "24");
+    await pressControl("Mark done");
+
+    await pressControl("Add receipt");
+
+    expect(await findHeading("Photos and receipts")).toBeOnTheScreen();
+  });
+
   test("only advances the reminder when logging is switched off", async () => {
     await addAirFilter();
     await pressOnRemindersTab(/^Done/);

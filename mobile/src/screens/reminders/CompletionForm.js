@@ -10,7 +10,6 @@ import Surface from "../../components/common/Surface";
 import TitleBar from "../../components/common/TitleBar";
 import { useFormExit } from "../../components/common/useFormExit";
 import AmountField from "../../components/fields/AmountField";
-import ChipField from "../../components/fields/ChipField";
 import SwitchField from "../../components/fields/SwitchField";
 import TextField from "../../components/fields/TextField";
 import { useDevice } from "../../context/DeviceContext";
@@ -25,8 +24,10 @@ import {
 } from "../../domain/reminderCompletion";
 import { createCompletionSchema } from "../../domain/reminderForm";
 import { t } from "../../locales/i18n";
-import { selectContractors, selectRecords } from "../../store/selectors";
+import { selectRecords } from "../../store/selectors";
 import { TEMPLATE_ICONS } from "../../styles/icons";
+import ContractorField from "../records/form/ContractorField";
+import { resolveContractor } from "../records/form/saveSubmission";
 
 /** Marks `reminder` done today and, unless that is switched off, logs a record linked to it. */
 export default function CompletionForm({ reminder }) {
@@ -37,37 +38,54 @@ export default function CompletionForm({ reminder }) {
   const { formatCents, formatShortDate } = useFormat();
   const today = useAppStore((state) => state.today);
   const unitName = useAppStore((state) => state.units.get(reminder.unitId)?.name);
-  const contractors = useAppStore(selectContractors);
   const [lastRecord] = useState(() =>
     findLastCompletion(selectRecords(store.getState()), reminder.id),
   );
   const lastCents = lastRecord?.costCents ?? 0;
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(createCompletionSchema(locale)),
     defaultValues: {
       logsRecord: true,
       costCents: lastCents > 0 ? formatPlainAmount(lastCents, locale.decimalSeparator) : "",
-      contractorId: contractors.find(({ id }) => id === lastRecord?.contractorId)?.id ?? null,
+      contractorId: lastRecord?.contractorId ?? null,
+      contractorName: "",
       notes: "",
     },
   });
+  const { control, handleSubmit, formState } = form;
   const showsRecordFields = useWatch({ control, name: "logsRecord" });
   const { exitForm, isExiting } = useFormExit(formState.isDirty);
   const completedFields = completeReminder(reminder, today);
   const date = formatShortDate(completedFields.nextDue);
 
-  async function submitCompletion({ logsRecord, ...recordValues }) {
-    const writes = [{ collection: "reminders", fields: completedFields }];
-    const toast = { message: t("completion.saved", { date }) };
-    if (logsRecord) {
-      const recordId = ids.createId();
-      const record = { ...createCompletionRecord(reminder, today, lastRecord), ...recordValues };
-      writes.push({ collection: "records", fields: { id: recordId, ...record } });
-      toast.action = record.costCents > 0 && {
-        label: t("completion.addReceipt"),
-        onPress: () => navigation.navigate("RecordDetail", { recordId }),
-      };
+  function listRecordWrites(id, values) {
+    const state = store.getState();
+    const contractor = resolveContractor(state, values, ids.createId);
+    const fields = {
+      ...createCompletionRecord(reminder, today, lastRecord),
+      id,
+      costCents: values.costCents,
+      contractorId: contractor?.id ?? null,
+      notes: values.notes,
+    };
+    const writes = [{ collection: "records", fields }];
+    if (contractor && !state.contractors.has(contractor.id)) {
+      writes.unshift({ collection: "contractors", fields: contractor });
     }
+    return writes;
+  }
+
+  async function submitCompletion(values) {
+    const recordId = ids.createId();
+    const writes = [
+      { collection: "reminders", fields: completedFields },
+      ...(values.logsRecord ? listRecordWrites(recordId, values) : []),
+    ];
+    const action = values.costCents > 0 && {
+      label: t("completion.addReceipt"),
+      onPress: () => navigation.navigate("RecordDetail", { recordId }),
+    };
+    const toast = { message: t("completion.saved", { date }), action };
     if (await save(() => store.getState().saveRows(writes), toast)) exitForm();
   }
 
@@ -112,15 +130,7 @@ export default function CompletionForm({ reminder }) {
             }
             selectTextOnFocus
           />
-          {contractors.length > 0 && (
-            <ChipField
-              control={control}
-              name="contractorId"
-              label={t("completion.contractor")}
-              options={contractors.map(({ id, name }) => ({ value: id, label: name }))}
-              isOptional
-            />
-          )}
+          <ContractorField form={form} />
           <TextField
             control={control}
             name="notes"
