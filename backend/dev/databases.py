@@ -11,6 +11,8 @@ import asyncpg
 from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql:///mendbook_dev"
+MAINTENANCE_DATABASE = "postgres"
+DISCONNECT_TIMEOUT_MS = 60_000
 
 
 def get_database_url() -> str:
@@ -51,13 +53,27 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield database_url
     finally:
-        administer_database(database_url, "DROP DATABASE {name} WITH (FORCE)")
+        # WITH (FORCE) fails for an ordinary role while an autovacuum worker is connected.
+        disconnect_clients(database_url)
+        administer_database(database_url, "DROP DATABASE {name}")
+
+
+def disconnect_clients(database_url: str) -> None:
+    """Refuse new connections to the database, and end those of the current role."""
+    administer_database(database_url, "ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    execute_sql(
+        replace_database_name(database_url, MAINTENANCE_DATABASE),
+        "SELECT pg_terminate_backend(pid, $1) FROM pg_stat_activity "
+        "WHERE datname = $2 AND usename = current_user",
+        DISCONNECT_TIMEOUT_MS,
+        make_url(database_url).database,
+    )
 
 
 def administer_database(database_url: str, statement_template: str) -> None:
     """Run a statement about the database, which is `{name}` in the template, from outside it."""
     name = str(make_url(database_url).database).replace('"', '""')
-    maintenance_url = replace_database_name(database_url, "postgres")
+    maintenance_url = replace_database_name(database_url, MAINTENANCE_DATABASE)
     execute_sql(maintenance_url, statement_template.format(name=f'"{name}"'))
 
 
