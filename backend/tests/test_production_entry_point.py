@@ -12,6 +12,7 @@ from dev.settings import create_dev_environment
 from tests.support.processes import run_python, start_process
 from tests.support.responses import get_error
 from tests.support.servers import open_listening_socket
+from tests.support.social_sign_in import APPLE_CREDENTIALS
 
 EMAIL = "dana@example.com"
 
@@ -71,6 +72,12 @@ def test_smtp_failure_gives_503(start_production_server, overrides):
     response = http.post("/auth/email/start", json={"email": EMAIL})
 
     assert get_error(response) == (503, "mail_unavailable")
+
+
+def test_provider_with_credentials_is_listed(start_production_server):
+    _, http = start_production_server(**APPLE_CREDENTIALS)
+
+    assert http.get("/auth/providers").json() == {"providers": ["apple"]}
 
 
 def test_log_has_no_address_code_token_or_query_string(start_production_server, smtp_server):
