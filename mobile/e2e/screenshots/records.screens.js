@@ -96,6 +96,24 @@ test.describe("with sample data", () => {
     await getButton(page, "Close").click();
     await capture("records/record-detail-deleted");
   });
+
+  test("a unit deleted on another phone", async ({ page, phone, capture }) => {
+    await getButton(page, "Log repair").click();
+    await page.getByRole("radio", { name: "Unit 2B" }).click();
+
+    const { id } = (await phone.getAppState("units")).find((unit) => unit.name === "Unit 2B");
+    await phone.callAction("deleteRow", "units", id);
+    await capture("records/quick-log-unit-deleted");
+  });
+
+  test("the list of all contractors", async ({ page, phone, capture }) => {
+    for (const trade of ["Roofing", "Glass", "Painting", "Electric", "Flooring"]) {
+      await phone.saveRow("contractors", { name: `Birch ${trade}`, trade });
+    }
+    await getButton(page, "Log repair").click();
+    await getButton(page, "See all").click();
+    await capture("records/quick-log-contractors");
+  });
 });
 
 test("the longest record, with a failed upload", async ({ page, phone, capture }) => {

@@ -68,6 +68,7 @@ export default function AttachmentPager({
     <FlatList
       ref={listRef}
       aria-label={t("attachments.heading")}
+      tabIndex={0}
       data={attachments}
       renderItem={renderPage}
       getItemLayout={(_, itemIndex) => ({

@@ -33,12 +33,13 @@ export default function AttachmentTile({ attachment, index, onPress, onToggleRec
         />
       );
     }
+    // A PDF is always a receipt.
+    if (isPdf(attachment)) return null;
     if (!onToggleReceipt) {
       return (
         isMarked && <TilePill label={receiptLabel} icon="checkmark-circle" variant="selected" />
       );
     }
-    if (isPdf(attachment)) return null;
     return (
       <TilePill
         role="checkbox"
@@ -64,7 +65,7 @@ export default function AttachmentTile({ attachment, index, onPress, onToggleRec
         {isPdf(attachment) ? (
           <>
             <Icon name="document-text" size={24} />
-            <AppText variant="badge" numberOfLines={2} style={tileStyles.label}>
+            <AppText variant="badge" numberOfLines={pill ? 1 : 2} style={tileStyles.label}>
               {name}
             </AppText>
           </>

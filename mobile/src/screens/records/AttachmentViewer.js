@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AttachmentPager from "../../components/attachments/AttachmentPager";
 import MediaScreen from "../../components/attachments/MediaScreen";
-import Chip from "../../components/common/Chip";
+import Button from "../../components/common/Button";
 import IconButton from "../../components/common/IconButton";
 import MissingItem from "../../components/common/MissingItem";
 import { isPdf } from "../../domain/attachments";
@@ -25,6 +25,8 @@ export default function AttachmentViewer({ navigation, route }) {
     useAttachmentActions(attachment);
 
   if (!attachment) return <MissingItem title={t("viewer.missing")} />;
+
+  const isMarked = isReceipt(attachment);
 
   async function deleteAttachment() {
     if (!(await confirmDelete())) return;
@@ -66,12 +68,15 @@ export default function AttachmentViewer({ navigation, route }) {
           )}
           <View style={styles.center}>
             {!isPdf(attachment) && (
-              <Chip
+              <Button
                 role="checkbox"
-                label={t(isReceipt(attachment) ? "viewer.markedReceipt" : "viewer.markReceipt")}
-                icon={isReceipt(attachment) ? "checkmark-circle" : "receipt-outline"}
-                isSelected={isReceipt(attachment)}
+                aria-checked={isMarked}
+                label={t(isMarked ? "viewer.markedReceipt" : "viewer.markReceipt")}
+                icon={isMarked ? "checkmark-circle" : "receipt-outline"}
+                variant={isMarked ? "primary" : "outline"}
+                isCompact
                 onPress={toggleKind}
+                style={styles.receiptButton}
               />
             )}
           </View>
@@ -101,4 +106,5 @@ export default function AttachmentViewer({ navigation, route }) {
 const styles = StyleSheet.create({
   controls: { flexDirection: "row", alignItems: "center", gap: 8 },
   center: { flex: 1, alignItems: "center" },
+  receiptButton: { maxWidth: "100%" },
 });

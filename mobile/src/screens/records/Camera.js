@@ -57,6 +57,21 @@ export default function Camera({ navigation, route }) {
     navigation.navigate("AttachmentViewer", { target, attachmentId: id });
   }
 
+  if (status === "failed") {
+    return (
+      <MediaScreen
+        title={t("attachments.source.camera")}
+        footer={<Button label={t("common.retry")} onPress={() => setStatus("starting")} />}
+      >
+        <MediaMessage
+          illustration={<ToolboxIllustration />}
+          title={t("camera.unavailableTitle")}
+          message={t("camera.unavailableMessage")}
+        />
+      </MediaScreen>
+    );
+  }
+
   return (
     <MediaScreen
       title={t("attachments.source.camera")}
@@ -91,27 +106,17 @@ export default function Camera({ navigation, route }) {
         </>
       }
     >
-      {status === "failed" ? (
-        <MediaMessage
-          illustration={<ToolboxIllustration size={150} />}
-          title={t("camera.unavailableTitle")}
-          message={t("camera.unavailableMessage")}
-        >
-          <Button label={t("common.retry")} onPress={() => setStatus("starting")} />
-        </MediaMessage>
-      ) : (
-        <View style={styles.frame}>
-          {isFocused && (
-            <camera.Viewfinder
-              ref={viewfinderRef}
-              isTorchOn={isTorchOn}
-              onReady={() => setStatus("ready")}
-              onError={() => setStatus("failed")}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </View>
-      )}
+      <View style={styles.frame}>
+        {isFocused && (
+          <camera.Viewfinder
+            ref={viewfinderRef}
+            isTorchOn={isTorchOn}
+            onReady={() => setStatus("ready")}
+            onError={() => setStatus("failed")}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </MediaScreen>
   );
 }

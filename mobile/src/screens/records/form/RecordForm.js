@@ -7,6 +7,7 @@ import { useDiscardConfirmation } from "../../../components/common/useDiscardCon
 import ChipField from "../../../components/fields/ChipField";
 import TextField from "../../../components/fields/TextField";
 import { MAX_ATTACHMENT_COUNT } from "../../../domain/limits";
+import { isDraftAttachment } from "../../../domain/recordDrafts";
 import { CATEGORIES, STATUSES } from "../../../domain/recordOptions";
 import { t } from "../../../locales/i18n";
 import { CATEGORY_ICONS } from "../../../styles/icons";
@@ -54,7 +55,7 @@ export default function RecordForm({ draftForm, isRestored, onStartOver }) {
 
   async function submitRecord(submission) {
     // Another phone can add attachments to the record while this form is open.
-    if (attachments.length > MAX_ATTACHMENT_COUNT) {
+    if (attachments.length > MAX_ATTACHMENT_COUNT && attachments.some(isDraftAttachment)) {
       picker.setErrorCode("limitReached");
       scrollToSection("attachments");
       return;

@@ -17,10 +17,10 @@ export default function UnitField({ control, units, onShowSplit }) {
   if (isSplit) {
     const count = units.filter((unit) => splitUnitIds.includes(unit.id)).length;
     return (
-      <FieldFrame label={t("quickLog.unit")}>
+      <FieldFrame label={t("quickLog.split.summary")}>
         <ChipRow isWrapped>
           <Chip
-            label={t("quickLog.split.summary", { count })}
+            label={t("common.unitCount", { count })}
             icon="git-branch-outline"
             isSelected
             onPress={onShowSplit}
@@ -40,7 +40,7 @@ export default function UnitField({ control, units, onShowSplit }) {
         label={t("quickLog.unit")}
         options={units.map(({ id, name }) => ({ value: id, label: name }))}
         leading={
-          units.length === 0 && (
+          (isUnavailable || units.length === 0) && (
             <Chip
               label={t("quickLog.addUnit")}
               icon="add"
