@@ -1,6 +1,8 @@
+import { noop } from "es-toolkit";
+import { isPdf, JPEG_CONTENT_TYPE, PDF_CONTENT_TYPE } from "../domain/attachments";
 import { JPEG_QUALITY, MAX_IMAGE_EDGE, MAX_TEXT_LENGTH, MAX_UPLOAD_BYTES } from "../domain/limits";
 import { sanitizeText, truncateCodePoints } from "../domain/text";
-import { getOriginalPath, PDF_CONTENT_TYPE } from "../sync/attachmentPaths";
+import { getOriginalPath } from "../sync/attachmentPaths";
 import { createStoreError } from "./storeError";
 
 const PDF_SIGNATURE = "%PDF-";
@@ -15,36 +17,39 @@ async function assertPdfSignature(files, path) {
   }
 }
 
-async function storeFile({ files, imageProcessor }, sourceUri, path, isPdf) {
-  const { uri, width, height } = isPdf
-    ? { uri: sourceUri, width: 0, height: 0 }
-    : await imageProcessor.encodeJpeg(sourceUri, {
-        maxEdge: MAX_IMAGE_EDGE,
-        quality: JPEG_QUALITY,
-      });
+async function storeImage({ files, imageProcessor }, sourceUri, path) {
+  const options = { maxEdge: MAX_IMAGE_EDGE, quality: JPEG_QUALITY };
+  const { uri, width, height } = await imageProcessor.encodeJpeg(sourceUri, options);
   const bytes = await files.moveIn(uri, path);
-  if (bytes > MAX_UPLOAD_BYTES) {
-    throw createStoreError("tooLarge", `bytes=${bytes} exceeds ${MAX_UPLOAD_BYTES}`);
-  }
-  if (isPdf) await assertPdfSignature(files, path);
+  // The picker's full-size copy can hold GPS tags.
+  await files.removeTemporaryFile(sourceUri).catch(noop);
   return { width, height, bytes };
 }
 
-/** Moves a picked file out of the purgeable cache, compressing an image, before any row names it. */
-export async function stageFile({ device, namespace }, { uri, kind, contentType, fileName }) {
-  const isPdf = contentType === PDF_CONTENT_TYPE;
+async function storePdf({ files }, sourceUri, path) {
+  const bytes = await files.moveIn(sourceUri, path);
+  if (bytes > MAX_UPLOAD_BYTES) {
+    throw createStoreError("tooLarge", `bytes=${bytes} exceeds ${MAX_UPLOAD_BYTES}`);
+  }
+  await assertPdfSignature(files, path);
+  return { width: 0, height: 0, bytes };
+}
+
+/** Moves a picked file out of the purgeable cache before any row names it. */
+export async function stageFile({ device, namespace }, source) {
   const attachment = {
     id: device.ids.createId(),
-    kind,
-    contentType: isPdf ? PDF_CONTENT_TYPE : "image/jpeg",
-    fileName: truncateCodePoints(sanitizeText(fileName ?? ""), MAX_TEXT_LENGTH) || null,
+    kind: source.kind,
+    contentType: isPdf(source) ? PDF_CONTENT_TYPE : JPEG_CONTENT_TYPE,
+    fileName: truncateCodePoints(sanitizeText(source.fileName ?? ""), MAX_TEXT_LENGTH) || null,
   };
   const localUri = getOriginalPath(namespace, attachment);
+  const storeFile = isPdf(source) ? storePdf : storeImage;
   try {
-    return { ...attachment, localUri, ...(await storeFile(device, uri, localUri, isPdf)) };
+    return { ...attachment, localUri, ...(await storeFile(device, source.uri, localUri)) };
   } catch (error) {
     await device.files.remove(localUri);
     if (error.code === "tooLarge") throw error;
-    throw createStoreError("unreadable", `Could not stage uri=${uri}`, { cause: error });
+    throw createStoreError("unreadable", `Could not stage uri=${source.uri}`, { cause: error });
   }
 }

@@ -1,6 +1,7 @@
 import { limitAsync } from "es-toolkit";
+import { isPdf } from "../domain/attachments";
 import { downloadAttachment } from "../services/attachmentService";
-import { getOriginalPath, getThumbnailPath, PDF_CONTENT_TYPE } from "../sync/attachmentPaths";
+import { getOriginalPath, getThumbnailPath } from "../sync/attachmentPaths";
 import { isLive } from "../sync/rowStatus";
 import { stageFile } from "./attachmentStaging";
 
@@ -49,7 +50,7 @@ export function createAttachmentsSlice({ device, sessions }) {
       const originalPath = getOriginalPath(namespace, attachment);
       if (await files.exists(originalPath)) return files.getUri(originalPath);
 
-      const servedSize = attachment.contentType === PDF_CONTENT_TYPE ? "full" : size;
+      const servedSize = isPdf(attachment) ? "full" : size;
       const path = servedSize === "full" ? originalPath : getThumbnailPath(namespace, attachment);
       if (!(await files.exists(path))) await downloadOnce(httpClient, attachment, servedSize, path);
       return files.getUri(path);

@@ -41,9 +41,8 @@ export function createFailuresSlice({ device, sessions }) {
     /** Deletes a row that the server never stored, and otherwise returns to the server's version. */
     async discardItem(collection, id) {
       const { replica } = sessions.requireSession();
-      if (replica.get(collection, id)?.isOnServer) {
-        await replica.transact((transaction) => updateCheckpoint(transaction, { cursor: null }));
-      }
+      // Only a full pull returns the server's version of a row that has not changed there.
+      await replica.transact((transaction) => updateCheckpoint(transaction, { cursor: null }));
       await changeLiveRow(collection, id, (transaction, row) => {
         if (row.isOnServer) transaction.set(collection, id, withdrawEdits(row));
         // The unit's repairs become orphans, which the landlord can move.

@@ -1,5 +1,5 @@
-// Paths are relative to the document directory, whose absolute path changes when iOS updates the app.
-export const PDF_CONTENT_TYPE = "application/pdf";
+// Paths are relative to the document directory, whose location changes when iOS updates the app.
+import { isPdf } from "../domain/attachments";
 
 export function getOriginalsDirectory(namespace) {
   return `${namespace}/originals`;
@@ -9,8 +9,8 @@ export function getThumbnailsDirectory(namespace) {
   return `${namespace}/thumbnails`;
 }
 
-export function getStoredFileName({ id, contentType }) {
-  return `${id}.${contentType === PDF_CONTENT_TYPE ? "pdf" : "jpg"}`;
+export function getStoredFileName(attachment) {
+  return `${attachment.id}.${isPdf(attachment) ? "pdf" : "jpg"}`;
 }
 
 /** The full-size file has this path whether it was added on this phone or downloaded. */

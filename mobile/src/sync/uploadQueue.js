@@ -1,6 +1,7 @@
+import { isPdf } from "../domain/attachments";
 import { downloadAttachment, uploadAttachment } from "../services/attachmentService";
 import { isServerReachable } from "../services/healthService";
-import { getOriginalPath, getStoredFileName, PDF_CONTENT_TYPE } from "./attachmentPaths";
+import { getOriginalPath, getStoredFileName } from "./attachmentPaths";
 import { applyServerRow } from "./merge";
 import { getCheckpoint } from "./metadata";
 import { applyParentDeletion } from "./pushRows";
@@ -28,7 +29,7 @@ function setUploadState(transaction, id, uploadState) {
 
 /** After a restore every file is queued; a thumbnail request avoids resending those that survived. */
 async function isFileOnServer(httpClient, attachment) {
-  if (!attachment.isOnServer || attachment.contentType === PDF_CONTENT_TYPE) return false;
+  if (!attachment.isOnServer || isPdf(attachment)) return false;
   try {
     await downloadAttachment(httpClient, attachment, "thumbnail");
     return true;

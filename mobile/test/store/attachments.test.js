@@ -38,6 +38,14 @@ describe("staging", () => {
     expect(staged).toMatchObject({ width: 1500, height: 2000, contentType: "image/jpeg" });
   });
 
+  test("leaves no copy of a photo in the cache", async () => {
+    const phone = await createSignedInStore();
+
+    await stagePhoto(phone);
+
+    expect(phone.device.files.temporaryFiles.size).toBe(0);
+  });
+
   test("accepts a PDF with bytes before its signature", async () => {
     const { store, device } = await createSignedInStore();
 
