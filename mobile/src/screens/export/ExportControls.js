@@ -26,7 +26,14 @@ export default function ExportControls({ label, createFile, request, blockingNot
             onPress: () => setIsOmissionSheetOpen(true),
           }}
         />
-        <Button label={t("export.tryAgain")} variant="secondary" isCompact onPress={startExport} />
+        {file.omissions.some(({ reason }) => reason === "unavailable") && (
+          <Button
+            label={t("export.tryAgain")}
+            variant="secondary"
+            isCompact
+            onPress={startExport}
+          />
+        )}
         <Button
           label={t("export.shareAnyway")}
           icon="share-outline"

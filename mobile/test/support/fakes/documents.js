@@ -7,7 +7,11 @@ export function createFakePrinter(files) {
       // Loaded on first use, because the module is large and most tests never print.
       const { PDFDocument } = require("@cantoo/pdf-lib");
       const pdfDocument = await PDFDocument.create();
-      pdfDocument.addPage([printJob.pageSize.width, printJob.pageSize.height]);
+      // Each article of the receipt appendix starts a page.
+      const pageCount = printJob.html.match(/<article>/g)?.length ?? 1;
+      for (let index = 0; index < pageCount; index += 1) {
+        pdfDocument.addPage([printJob.pageSize.width, printJob.pageSize.height]);
+      }
       return { uri: files.putTemporaryFile("print.pdf", await pdfDocument.save()) };
     },
 
