@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { range } from "es-toolkit";
 import { createSignedInStore, relaunchApp } from "../support/createSignedInStore";
 import { enterText, pressControl, renderApp } from "../support/renderApp";
 import { addContractor, addRecord, addReminder, addUnit } from "../support/sampleRows";
@@ -44,6 +45,15 @@ describe("Reminders tab", () => {
     await pressOnRemindersTab("Add a unit");
 
     expect(await findHeading("Add unit")).toBeOnTheScreen();
+  });
+
+  test("does not claim to be empty during the first download", async () => {
+    const { syncStatus } = phone.store.getState();
+    phone.store.setState({ syncStatus: { ...syncStatus, isFirstDownload: true } });
+
+    await openRemindersTab();
+
+    expect(await findHeading("Getting your reminders")).toBeOnTheScreen();
   });
 
   test("lists overdue reminders first, then those due today, upcoming and paused", async () => {
@@ -339,6 +349,29 @@ describe("Reminder Form", () => {
 
     expect(await screen.findByRole("button", { name: "Done: Air filter" })).toBeOnTheScreen();
     expect(listRows("reminders")).toMatchObject([{ unitId: otherUnit.id }]);
+  });
+});
+
+describe("Reminder Detail", () => {
+  test("links to all records of a long history", async () => {
+    const { id } = await addAirFilter();
+    for (const month of range(1, 10)) {
+      await addRecord(phone.store, unit, { reminderId: id, date: `2026-0${month}-01` });
+    }
+    await pressOnRemindersTab(/every 3 months/);
+
+    await pressControl("See all 9");
+
+    expect(await screen.findByText(/9 records/)).toBeOnTheScreen();
+  });
+
+  test("pauses its reminder", async () => {
+    await addAirFilter();
+    await pressOnRemindersTab(/every 3 months/);
+
+    await pressControl("Pause");
+
+    expect(await screen.findByRole("button", { name: "Resume" })).toBeOnTheScreen();
   });
 });
 

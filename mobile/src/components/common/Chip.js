@@ -12,6 +12,7 @@ export default function Chip({
   trailingIcon,
   role = "button",
   isSelected = false,
+  style,
   ...touchableProps
 }) {
   const styles = useStyles(createStyles);
@@ -22,7 +23,7 @@ export default function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === "button" ? undefined : isSelected}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={color} />}

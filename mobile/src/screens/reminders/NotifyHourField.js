@@ -1,6 +1,7 @@
+import { clamp } from "es-toolkit";
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import Chip from "../../components/common/Chip";
 import ChipRow from "../../components/common/ChipRow";
 import Sheet from "../../components/common/Sheet";
@@ -10,10 +11,14 @@ import { useFormat } from "../../context/useFormat";
 import { formatNotifyHour, NOTIFY_HOURS } from "../../domain/notifyHour";
 import { t } from "../../locales/i18n";
 
+// Three columns, and fewer with large text.
+const COLUMN_WIDTH_PERCENT = 31;
+
 export default function NotifyHourField({ control }) {
   const { field } = useController({ control, name: "notifyHour" });
   const { languageTag } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
+  const minWidth = `${COLUMN_WIDTH_PERCENT * clamp(useWindowDimensions().fontScale, 1, 2)}%`;
   const label = t("reminders.alertTime");
 
   function selectHour(hour) {
@@ -33,14 +38,14 @@ export default function NotifyHourField({ control }) {
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <ChipRow role="radiogroup" aria-label={label} isWrapped>
             {NOTIFY_HOURS.map((hour) => (
-              <View key={hour} style={styles.cell}>
-                <Chip
-                  role="radio"
-                  label={formatNotifyHour(hour, languageTag)}
-                  isSelected={hour === field.value}
-                  onPress={() => selectHour(hour)}
-                />
-              </View>
+              <Chip
+                key={hour}
+                role="radio"
+                label={formatNotifyHour(hour, languageTag)}
+                isSelected={hour === field.value}
+                onPress={() => selectHour(hour)}
+                style={[styles.chip, { minWidth }]}
+              />
             ))}
           </ChipRow>
         </Sheet>
@@ -50,5 +55,5 @@ export default function NotifyHourField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: "31%" },
+  chip: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: 6 },
 });

@@ -30,6 +30,7 @@ export default function ScheduleFields({ control, setValue, isNew }) {
           control={control}
           name="nextDue"
           label={t("reminders.nextDue")}
+          hasIcon={false}
           onSelect={() => setFollowsInterval(false)}
         />
         <NotifyHourField control={control} />
