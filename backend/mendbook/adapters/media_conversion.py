@@ -70,7 +70,8 @@ def convert_image(image: Image.Image) -> Media:
     image.info.clear()
     width, height = image.size
     files: dict[FileSize, bytes] = {"full": encode_jpeg(image, color_profile)}
-    image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE))
+    # reducing_gap=1 shrinks by averaging whole pixel blocks first, which is several times faster.
+    image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE), reducing_gap=1)
     files["thumbnail"] = encode_jpeg(image, color_profile)
     return Media("image/jpeg", files, width, height)
 
