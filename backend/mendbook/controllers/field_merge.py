@@ -27,4 +27,4 @@ def get_field_times(row: Row, field_names: list[str], default_created_at: str) -
     if row["fieldUpdatedAt"] is None:
         return dict.fromkeys(field_names, str(row["updatedAt"]))
     created_at = row["createdAt"] or default_created_at
-    return {name: row["fieldUpdatedAt"].get(name, created_at) for name in field_names}
+    return {**dict.fromkeys(field_names, created_at), **row["fieldUpdatedAt"]}

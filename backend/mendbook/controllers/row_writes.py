@@ -60,6 +60,8 @@ async def write_rows(
     database: Database, owner_id: UUID, row_inputs: Sequence[RowInput]
 ) -> list[Row | ApiError]:
     """Return the stored row or the error of each input. Parents must precede their children."""
+    if not row_inputs:
+        return []
     incoming_rows = [(type(item), item.model_dump(mode="json")) for item in row_inputs]
     ids = collect_row_and_parent_ids(incoming_rows)
     collections = {row_input.collection for row_input in row_inputs}

@@ -1,6 +1,7 @@
 from contextlib import AbstractAsyncContextManager
 
 import asyncpg
+from pydantic_core import from_json, to_json
 from sqlalchemy import exc
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 
@@ -24,6 +25,8 @@ class Database:
             pool_timeout=POOL_TIMEOUT_SECONDS,
             pool_use_lifo=True,
             hide_parameters=True,
+            json_serializer=lambda value: to_json(value).decode(),
+            json_deserializer=from_json,
         )
         self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
 

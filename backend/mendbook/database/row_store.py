@@ -1,10 +1,23 @@
 """Set-based reads and writes of synced rows."""
 
 from collections.abc import Iterable, Iterator
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, literal, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    Executable,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mendbook.database.collections import TABLES, Reference, Row
@@ -17,34 +30,34 @@ IdsByCollection = dict[str, set[str]]
 RowIndex = dict[str, dict[str, Row]]
 
 ID_ARRAY = ARRAY(Uuid(as_uuid=False))
-
-
-def select_by_ids(collection: str) -> Select[str, Any]:
-    """Select the row, tombstone or NULL for each id in the parameter named `collection`.
-
-    A subquery per id is always a key lookup. For `id = ANY(...)` the planner scans the whole
-    account whenever the statistics predate a large import.
-    """
-    table = TABLES[collection]
-    ids = func.unnest(bindparam(collection, type_=ID_ARRAY)).table_valued("id").render_derived()
-    row = select_row_json(table).where(table.c.id == ids.c.id)
-    tombstone = select_tombstone_json(collection).where(tombstones.c.id == ids.c.id)
-    row_json = func.coalesce(row.scalar_subquery(), tombstone.scalar_subquery())
-    return select(literal(collection), row_json).select_from(ids)
-
-
-SELECT_BY_IDS = union_all(*map(select_by_ids, TABLES))
 UPSERTS = {table.name: build_upsert(table) for table in (*TABLES.values(), tombstones)}
 
 
+def select_by_ids(collection: str) -> Select[Any]:
+    """Select a JSON array of the row, tombstone or null for each id in the parameter `collection`.
+
+    A subquery per id is always a key lookup. For `id = ANY(...)` the planner scans the whole
+    account whenever the statistics predate a large import. The ids are JSON because PostgreSQL
+    estimates an SQL array by its length, and then plans every execution with a short one again.
+    """
+    table = TABLES[collection]
+    ids = func.json_array_elements_text(bindparam(collection, type_=JSON)).table_valued("value")
+    row_id = cast(ids.c.value, Uuid)
+    row = select_row_json(table).where(table.c.id == row_id)
+    tombstone = select_tombstone_json(collection).where(tombstones.c.id == row_id)
+    row_json = func.coalesce(row.scalar_subquery(), tombstone.scalar_subquery())
+    return select(func.json_agg(row_json, type_=JSON)).select_from(ids)
+
+
+@cache
+def build_lookup(collections: frozenset[str]) -> Executable:
+    return select(*(select_by_ids(name).label(name) for name in collections))
+
+
 async def load_rows(connection: AsyncConnection, owner_id: UUID, ids: IdsByCollection) -> RowIndex:
-    id_arrays = {collection: list(ids.get(collection, ())) for collection in TABLES}
-    result = await connection.execute(SELECT_BY_IDS, {"owner_id": owner_id, **id_arrays})
-    index: RowIndex = {collection: {} for collection in TABLES}
-    for collection, row in result.all():
-        if row:
-            index[collection][row["id"]] = row
-    return index
+    result = await connection.execute(build_lookup(frozenset(ids)), {"owner_id": owner_id, **ids})
+    found_rows = result.mappings().one()
+    return {name: {row["id"]: row for row in found_rows.get(name) or () if row} for name in TABLES}
 
 
 async def load_row(

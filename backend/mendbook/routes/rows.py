@@ -1,9 +1,8 @@
-from fastapi.responses import JSONResponse
-
 from mendbook.controllers.row_deletion import delete_row
 from mendbook.controllers.row_writes import put_row
 from mendbook.routes.dependencies import AppServices, CurrentCaller, PathId
 from mendbook.routes.route_classes import create_authenticated_router
+from mendbook.routes.row_response import RowResponse
 from mendbook.schemas import rows
 
 router = create_authenticated_router()
@@ -12,8 +11,8 @@ router = create_authenticated_router()
 @router.put("/units/{id}", response_model=rows.Unit | rows.Tombstone)
 async def put_unit(
     row_id: PathId, body: rows.UnitInput, caller: CurrentCaller, services: AppServices
-) -> JSONResponse:
-    return JSONResponse(await put_row(services.database, caller.user.id, row_id, body))
+) -> RowResponse:
+    return RowResponse(await put_row(services.database, caller.user.id, row_id, body))
 
 
 @router.delete("/units/{id}", status_code=204)
@@ -24,8 +23,8 @@ async def delete_unit(row_id: PathId, caller: CurrentCaller, services: AppServic
 @router.put("/contractors/{id}", response_model=rows.Contractor | rows.Tombstone)
 async def put_contractor(
     row_id: PathId, body: rows.ContractorInput, caller: CurrentCaller, services: AppServices
-) -> JSONResponse:
-    return JSONResponse(await put_row(services.database, caller.user.id, row_id, body))
+) -> RowResponse:
+    return RowResponse(await put_row(services.database, caller.user.id, row_id, body))
 
 
 @router.delete("/contractors/{id}", status_code=204)
@@ -36,8 +35,8 @@ async def delete_contractor(row_id: PathId, caller: CurrentCaller, services: App
 @router.put("/reminders/{id}", response_model=rows.Reminder | rows.Tombstone)
 async def put_reminder(
     row_id: PathId, body: rows.ReminderInput, caller: CurrentCaller, services: AppServices
-) -> JSONResponse:
-    return JSONResponse(await put_row(services.database, caller.user.id, row_id, body))
+) -> RowResponse:
+    return RowResponse(await put_row(services.database, caller.user.id, row_id, body))
 
 
 @router.delete("/reminders/{id}", status_code=204)
@@ -48,8 +47,8 @@ async def delete_reminder(row_id: PathId, caller: CurrentCaller, services: AppSe
 @router.put("/records/{id}", response_model=rows.Record | rows.Tombstone)
 async def put_record(
     row_id: PathId, body: rows.RecordInput, caller: CurrentCaller, services: AppServices
-) -> JSONResponse:
-    return JSONResponse(await put_row(services.database, caller.user.id, row_id, body))
+) -> RowResponse:
+    return RowResponse(await put_row(services.database, caller.user.id, row_id, body))
 
 
 @router.delete("/records/{id}", status_code=204)

@@ -1,8 +1,9 @@
-from fastapi.responses import JSONResponse, Response
+from fastapi import Response
 
 from mendbook.controllers import pull, push
 from mendbook.routes.dependencies import AppServices, CurrentCaller
 from mendbook.routes.route_classes import create_authenticated_router
+from mendbook.routes.row_response import RowResponse
 from mendbook.schemas.sync import PullResponse, PushRequest, PushResponse
 
 router = create_authenticated_router()
@@ -18,4 +19,4 @@ async def pull_changes(caller: CurrentCaller, services: AppServices, since: str 
 @router.post("/sync", response_model=PushResponse)
 async def push_rows(body: PushRequest, caller: CurrentCaller, services: AppServices) -> Response:
     """Applies a batch of PUT bodies in one transaction."""
-    return JSONResponse(await push.push_rows(services.database, caller.user.id, body))
+    return RowResponse(await push.push_rows(services.database, caller.user.id, body))
