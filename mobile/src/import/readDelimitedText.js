@@ -1,8 +1,8 @@
 import { maxBy } from "es-toolkit";
 import Papa from "papaparse";
 import { unescapeCsvText } from "../domain/csvFormat";
-import { isFilled, normalizeCellText, normalizeLineBreaks } from "./cells";
-import { assertReadRowCount } from "./fileLimits";
+import { isFilled, normalizeCellText, normalizeLineBreaks, trimCells } from "./cells";
+import { assertColumnCount, assertReadRowCount } from "./fileLimits";
 import { isKnownHeader } from "./headerNames";
 import { ImportFileError } from "./ImportFileError";
 import { isWrittenDate } from "./parseDateCell";
@@ -29,9 +29,10 @@ function detectDelimiter(text) {
   });
 }
 
-// Papa treats a quote as literal text unless it is the first character of its field.
+// Papa treats a quote as literal text unless it is the first character of its field. The bound on
+// escaped quotes keeps the regular expression from overflowing its stack.
 function removeSpacesBeforeQuotes(text, delimiter) {
-  return text.replace(new RegExp(`(^|[\n${delimiter}]) *((?:"[^"]*")+)`, "g"), "$1$2");
+  return text.replace(new RegExp(`(^|[\n${delimiter}]) *((?:"[^"]*"){1,5000})`, "g"), "$1$2");
 }
 
 /** @returns {import("./cells").Sheet} */
@@ -48,6 +49,7 @@ export function readDelimitedText(bytes) {
       rowNumber += 1;
       // After an unbalanced quote, the following rows would be read as part of one cell.
       if (errors.length > 0) throw new ImportFileError("unbalancedQuote", { rowNumber });
+      assertColumnCount(trimCells(data).length);
       const cells = data.map((cell) => normalizeCellText(unescapeCsvText(cell)));
       if (cells.some(isFilled)) rows.push({ rowNumber, cells });
       assertReadRowCount(rows.length);

@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from "es-toolkit";
 import { foldText } from "../domain/text";
 import { isFilled, trimCells } from "./cells";
-import { assertColumnCount, assertDataRowCount, assertFileSize } from "./fileLimits";
+import { assertDataRowCount, assertFileSize } from "./fileLimits";
 import { findTables } from "./findTables";
 import { ImportFileError } from "./ImportFileError";
 import { readDelimitedText } from "./readDelimitedText";
@@ -35,7 +35,6 @@ function createLayout(tables) {
   const headers = tables[0].headers ?? [];
   const rows = tables.flatMap((table) => table.rows);
   const columnCount = rows.reduce((count, row) => Math.max(count, trimCells(row.cells).length), 0);
-  assertColumnCount(columnCount);
   const columns = Array.from({ length: columnCount }, (_, index) => ({
     index,
     header: headers[index] ?? "",

@@ -2,7 +2,7 @@ import { mapValues, pickBy } from "es-toolkit";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
 import { isFilled, normalizeCellText, normalizeLineBreaks } from "./cells";
-import { assertReadRowCount, assertUnpackedSize } from "./fileLimits";
+import { assertColumnCount, assertReadRowCount, assertUnpackedSize } from "./fileLimits";
 import { ImportFileError } from "./ImportFileError";
 
 const MAX_GRID_CELL_COUNT = 10_000_000;
@@ -38,8 +38,9 @@ function assertGridSize(worksheetXmls) {
       assertReadRowCount(filledRowCount + rowNumbers.size);
     }
     filledRowCount += rowNumbers.size;
-    gridCellCount +=
-      Math.max(0, ...rowNumbers) * Math.max(0, ...[...columnLetters].map(toColumnNumber));
+    const columnCount = Math.max(0, ...[...columnLetters].map(toColumnNumber));
+    assertColumnCount(columnCount);
+    gridCellCount += Math.max(0, ...rowNumbers) * columnCount;
   }
   if (gridCellCount > MAX_GRID_CELL_COUNT) throw new ImportFileError("gridTooLarge");
 }

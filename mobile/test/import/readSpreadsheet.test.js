@@ -47,11 +47,11 @@ test.each([
     () => [`Date,Cost${",x".repeat(199)}`, `1/14/26${",5".repeat(200)}`],
   ],
   [
-    "a workbook with a value in its last cell",
+    "a workbook with a value in its last row",
     "gridTooLarge",
     () =>
       createEditedWorkbook((xml) =>
-        xml.replace("</sheetData>", '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>$&'),
+        xml.replace("</sheetData>", '<row r="1048576"><c r="Z1048576"><v>1</v></c></row>$&'),
       ),
   ],
 ])("refuses %s", async (_, expectedCode, createContent) => {

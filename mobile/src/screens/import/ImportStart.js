@@ -21,12 +21,12 @@ export default function ImportStart({ isReading, errorMessage, onChooseFile }) {
       }
     >
       {errorMessage && <Notice tone="error" message={errorMessage} />}
+      <RecentImports />
       <EmptyState
         illustration={<SpreadsheetIllustration />}
         title={t("importing.start.title")}
         message={t("importing.start.message")}
       />
-      <RecentImports />
     </ScrollScreen>
   );
 }
