@@ -1,5 +1,6 @@
 import { isEqual, noop } from "es-toolkit";
 import { chooseFutureAlerts, listReminderAlerts } from "../domain/reminderAlerts";
+import { coalesceCalls } from "../sync/scheduling";
 import { selectReminders } from "./selectors";
 
 const OBSERVED_STATE_KEYS = ["status", "reminders", "units"];
@@ -24,8 +25,6 @@ export function createAlertScheduler({ device, set, get, subscribe }) {
   // Empty at launch, so every alert is scheduled again: a force stop on Android removes the alarms
   // but leaves their ids listed.
   const submittedAlerts = new Map();
-  let lastRun = Promise.resolve();
-  let isRunQueued = false;
 
   async function scheduleAlert(alert) {
     await notifier.schedule(alert);
@@ -54,7 +53,6 @@ export function createAlertScheduler({ device, set, get, subscribe }) {
   }
 
   async function runReconciliation() {
-    isRunQueued = false;
     set({ alertPermission: await notifier.getPermission() });
     const scheduledIds = await notifier.listScheduledIds();
     const state = get();
@@ -64,13 +62,7 @@ export function createAlertScheduler({ device, set, get, subscribe }) {
   }
 
   /** Runs are serialised. Never rejects: the next run repeats whatever a failed one left undone. */
-  function reconcile() {
-    if (!isRunQueued) {
-      isRunQueued = true;
-      lastRun = lastRun.then(runReconciliation).catch(noop);
-    }
-    return lastRun;
-  }
+  const reconcile = coalesceCalls(() => runReconciliation().catch(noop));
 
   /** Reconciles now and after each load, edit or pull. Returns the unsubscribe function. */
   function observeStore() {
