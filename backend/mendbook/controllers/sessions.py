@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, exists, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -18,6 +20,7 @@ from mendbook.services import Services
 from mendbook.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
+TOKEN_CACHE_SIZE = 4096
 SESSION_LIFETIME = timedelta(days=365)
 # last_used_at is written at most this often, so that most requests only read.
 LAST_USED_RESOLUTION = timedelta(minutes=10)
@@ -52,7 +55,7 @@ async def create_session(
 
 
 async def authenticate_token(services: Services, token: str) -> Caller:
-    user_id, session_id = decode_token(services.settings, token)
+    user_id, session_id = decode_token(services.settings.session_secret, token)
     now = datetime.now(UTC)
     async with services.database.connect() as connection:
         result = await connection.execute(SELECT_CALLER, {"session_id": session_id})
@@ -68,10 +71,11 @@ async def authenticate_token(services: Services, token: str) -> Caller:
     return Caller(session_id, build_user(row), row["revision"], str(row["epoch"]))
 
 
-def decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
-    """Return the user id and the session id."""
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
+def decode_token(session_secret: SecretStr, token: str) -> tuple[UUID, UUID]:
+    """Return the user id and the session id. Cacheable, because only the session row expires."""
     try:
-        claims = jwt.decode(token, settings.session_secret.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, session_secret.get_secret_value(), [TOKEN_ALGORITHM])
         return UUID(claims["sub"]), UUID(claims["sid"])
     except (jwt.InvalidTokenError, KeyError, ValueError) as error:
         raise UnauthorizedError("The bearer token is missing or invalid") from error

@@ -53,7 +53,7 @@ async def serve_client(websocket: WebSocket, services: Services, first_message: 
 
 
 async def send_signals(websocket: WebSocket, services: Services, token: str) -> None:
-    user_id, _session_id = decode_token(services.settings, token)
+    user_id, _session_id = decode_token(services.settings.session_secret, token)
     # Subscribing first means that no change, such as a sign-out, can follow the check unnoticed.
     with services.change_listener.subscribe(user_id) as changed:
         await authenticate_token(services, token)
