@@ -1,5 +1,6 @@
+import asyncio
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from mendbook.adapters.identity_provider import IdentityProvider
 from mendbook.adapters.mailer import Mailer
@@ -21,3 +22,4 @@ class Services:
     identity_providers: Mapping[ProviderName, IdentityProvider]
     media_storage: MediaStorage
     app_url: str
+    large_body_lock: asyncio.Lock = field(default_factory=asyncio.Lock)

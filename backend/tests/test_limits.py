@@ -1,15 +1,13 @@
-import json
 from collections import Counter
-from contextlib import closing
-from http.client import HTTPConnection
 
 import pytest
 
 from mendbook.limits import MAX_ROW_COUNTS
-from tests.support.concurrency import TIMEOUT_SECONDS, run_in_parallel
+from tests.support.concurrency import run_in_parallel
 from tests.support.media import PDF_FILE
 from tests.support.responses import get_error
 from tests.support.rows import LATER, build_row, create_id, edit_row
+from tests.support.unfinished_requests import send_unfinished_request
 
 MEGABYTE = 1024**2
 TOO_LARGE = (413, "too_large")
@@ -25,17 +23,6 @@ with_oversized_bodies = pytest.mark.parametrize(
     [(SYNC_ROUTE, 10 * MEGABYTE + 1), (UPLOAD_ROUTE, 21 * MEGABYTE), (SIGN_IN_ROUTE, 65 * 1024)],
     ids=["JSON", "upload", "sign-in"],
 )
-
-
-def send_unfinished_request(phone, route, headers, partial_body=b""):
-    """Return the error that the server gives without waiting for the end of the body."""
-    path, content_type = route
-    headers = {"Authorization": f"Bearer {phone.token}", "Content-Type": content_type, **headers}
-    url = phone.http.base_url
-    with closing(HTTPConnection(url.host, url.port, timeout=TIMEOUT_SECONDS)) as connection:
-        connection.request("POST", path, partial_body, headers)
-        response = connection.getresponse()
-        return response.status, json.load(response)["code"]
 
 
 @pytest.fixture

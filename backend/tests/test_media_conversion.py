@@ -1,7 +1,7 @@
 import pytest
 from PIL import ExifTags, Image
 
-from tests.support.media import create_image_file, decode_image, encode_image
+from tests.support.media import PDF_FILE, create_image_file, decode_image, encode_image
 from tests.support.responses import get_error
 
 RED, BLUE, WHITE = (255, 0, 0), (0, 0, 255), (255, 255, 255)
@@ -90,6 +90,13 @@ def test_every_color_mode_keeps_its_appearance(convert_file, mode, color, image_
 )
 def test_type_is_decided_by_content(phone, record, content):
     assert get_error(phone.send_upload(record, content)) == (415, "unsupported_file")
+
+
+@pytest.mark.parametrize("byte_count", [100, 2 * 1024**2], ids=["in memory", "spooled to disk"])
+def test_pdf_with_bytes_before_its_signature_is_stored_unchanged(convert_file, byte_count):
+    content = (b"\r\n" + PDF_FILE).ljust(byte_count)
+
+    assert convert_file(content) == content
 
 
 @pytest.mark.parametrize("size", [(10_000, 5_001), (20_000, 10_000), (70_000, 1)])

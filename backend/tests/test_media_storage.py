@@ -1,4 +1,5 @@
 import asyncio
+from io import BytesIO
 from uuid import UUID
 
 import pytest
@@ -14,13 +15,14 @@ ATTACHMENT_ID = str(UUID(int=2))
 
 @pytest.fixture
 def stored_path(tmp_path):
-    asyncio.run(MediaStorage(tmp_path, KEY).write_file(OWNER_ID, ATTACHMENT_ID, "full", PDF_FILE))
+    storage = MediaStorage(tmp_path, KEY)
+    asyncio.run(storage.write_file(OWNER_ID, ATTACHMENT_ID, "full", BytesIO(PDF_FILE)))
     return tmp_path / str(OWNER_ID) / f"{ATTACHMENT_ID}.full"
 
 
 def decrypt_file(path, key=KEY):
     storage = MediaStorage(path.parent.parent, key)
-    return asyncio.run(storage.read_file(UUID(path.parent.name), path.stem, "full"))
+    return b"".join(asyncio.run(storage.read_file(UUID(path.parent.name), path.stem, "full")))
 
 
 def test_file_decrypts_to_its_content(stored_path):
@@ -36,6 +38,13 @@ def test_unknown_format_version_is_refused(stored_path):
 
     with pytest.raises(ValueError, match="unknown format version"):
         decrypt_file(stored_path)
+
+
+def test_damaged_file_raises_before_any_chunk_is_returned(tmp_path, stored_path):
+    stored_path.write_bytes(stored_path.read_bytes()[:-1])
+
+    with pytest.raises(InvalidTag):
+        asyncio.run(MediaStorage(tmp_path, KEY).read_file(OWNER_ID, ATTACHMENT_ID, "full"))
 
 
 def test_another_key_does_not_decrypt_the_file(stored_path):

@@ -1,33 +1,39 @@
 """Decides an upload's type from its content and converts it to the stored form."""
 
 import asyncio
+import os
+import pickle
+import subprocess
+import sys
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
+from PIL import JpegImagePlugin
 
+from mendbook.adapters import image_converter
+from mendbook.adapters.image_converter import ConvertedImage
 from mendbook.adapters.media_storage import FileSize
-from mendbook.errors import TooLargeError, UnsupportedFileError
-from mendbook.limits import MAX_IMAGE_PIXEL_COUNT
+from mendbook.errors import ApiError, UnsupportedFileError
 
-IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
-JPEG_QUALITY = 80
-MAX_JPEG_EDGE = 65_500
-THUMBNAIL_EDGE = 400
+CONVERTER_TIMEOUT_SECONDS = 60
+MAX_CONVERTER_COUNT = 2
+# The app's own photos are within these two bounds.
+MAX_SMALL_JPEG_HEADER_BYTES = 8 * 1024
+MAX_SMALL_JPEG_PIXEL_COUNT = 2000 * 2000
 PDF_SIGNATURE = b"%PDF-"
 # PDF readers accept the signature anywhere in this many leading bytes.
 PDF_HEADER_BYTES = 1024
 
-# A decoded image takes 4 bytes per pixel, so the worker count bounds the memory of a process.
-conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media")
+conversion_executor = ThreadPoolExecutor(MAX_CONVERTER_COUNT, "media")
 
 
 @dataclass(frozen=True)
 class Media:
     content_type: str
-    files: dict[FileSize, bytes]
+    files: dict[FileSize, BinaryIO]
+    byte_count: int
     width: int = 0
     height: int = 0
 
@@ -38,65 +44,51 @@ async def convert_upload(file: BinaryIO) -> Media:
 
 
 def convert_file(file: BinaryIO) -> Media:
-    try:
-        return convert_image(Image.open(file, formats=IMAGE_FORMATS))
-    except UnidentifiedImageError:
-        return read_pdf(file)
-    except Image.DecompressionBombError as error:
-        raise TooLargeError(f"pixel_count exceeds {MAX_IMAGE_PIXEL_COUNT}") from error
-    except (OSError, SyntaxError, ValueError) as error:
-        raise UnsupportedFileError("file is a damaged or incomplete image") from error
-
-
-def read_pdf(file: BinaryIO) -> Media:
-    file.seek(0)
-    content = file.read()
-    if PDF_SIGNATURE not in content[:PDF_HEADER_BYTES]:
+    header = file.read(PDF_HEADER_BYTES)
+    if not header.startswith(PDF_SIGNATURE) and (image := convert_image(file)):
+        return Media(
+            content_type="image/jpeg",
+            files={"full": BytesIO(image["full"]), "thumbnail": BytesIO(image["thumbnail"])},
+            byte_count=len(image["full"]),
+            width=image["width"],
+            height=image["height"],
+        )
+    if PDF_SIGNATURE not in header:
         raise UnsupportedFileError("file is not a JPEG, PNG, WebP or PDF")
-    return Media("application/pdf", {"full": content})
+    return Media("application/pdf", {"full": file}, byte_count=file.seek(0, os.SEEK_END))
 
 
-def convert_image(image: Image.Image) -> Media:
-    # Only the header has been read so far.
+def convert_image(file: BinaryIO) -> ConvertedImage | None:
+    # Starting a process takes longer than converting a small JPEG.
+    convert = image_converter.convert_file if is_small_jpeg(file) else convert_in_child_process
+    result = convert(file)
+    if isinstance(result, ApiError):
+        raise result
+    return result
+
+
+def is_small_jpeg(file: BinaryIO) -> bool:
+    """Return whether both the metadata and the pixels are small enough to decode without limits."""
+    file.seek(0)
+    try:
+        image = JpegImagePlugin.JpegImageFile(BytesIO(file.read(MAX_SMALL_JPEG_HEADER_BYTES)))
+    except Exception:
+        return False
     pixel_count = image.width * image.height
-    if pixel_count > MAX_IMAGE_PIXEL_COUNT:
-        raise TooLargeError(f"pixel_count={pixel_count} exceeds {MAX_IMAGE_PIXEL_COUNT}")
-    if max(image.size) > MAX_JPEG_EDGE:
-        raise TooLargeError(f"size={image.size} has an edge over {MAX_JPEG_EDGE} pixels")
-
-    apply_orientation(image)
-    color_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
-    image = convert_to_rgb(image)
-    image.info.clear()
-    width, height = image.size
-    files: dict[FileSize, bytes] = {"full": encode_jpeg(image, color_profile)}
-    # reducing_gap=1 shrinks by averaging whole pixel blocks first, which is several times faster.
-    image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE), reducing_gap=1)
-    files["thumbnail"] = encode_jpeg(image, color_profile)
-    return Media("image/jpeg", files, width, height)
+    return pixel_count <= MAX_SMALL_JPEG_PIXEL_COUNT and "progressive" not in image.info
 
 
-def apply_orientation(image: Image.Image) -> None:
-    # exif_transpose serialises the other tags again, and raises if one of them is malformed.
-    exif = image.getexif()
-    for tag in set(exif) - {ExifTags.Base.Orientation}:
-        del exif[tag]
-    ImageOps.exif_transpose(image, in_place=True)
-
-
-def convert_to_rgb(image: Image.Image) -> Image.Image:
-    if image.mode == "I;16":
-        # convert() clips 16-bit samples, which would turn a greyscale scan white.
-        return image.point(lambda sample: sample / 256).convert("RGB")
-    if image.has_transparency_data:
-        foreground = image.convert("RGBA")
-        background = Image.new("RGB", image.size, "white")
-        background.paste(foreground, mask=foreground)
-        return background
-    return image if image.mode == "RGB" else image.convert("RGB")
-
-
-def encode_jpeg(image: Image.Image, color_profile: bytes | None) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=color_profile)
-    return output.getvalue()
+def convert_in_child_process(file: BinaryIO) -> ConvertedImage | ApiError | None:
+    # fileno() moves a spooled file to disk, so it precedes flush().
+    descriptor = file.fileno()
+    file.flush()
+    output = subprocess.check_output(
+        [sys.executable, "-m", image_converter.__name__],
+        stdin=descriptor,
+        # A decoder's warnings can quote the file's metadata.
+        stderr=subprocess.DEVNULL,
+        env=os.environ | {"PYTHONPATH": os.pathsep.join(sys.path)},
+        timeout=CONVERTER_TIMEOUT_SECONDS,
+    )
+    result: ConvertedImage | ApiError | None = pickle.loads(output)
+    return result

@@ -1,61 +1,53 @@
 """Encrypted files at `<directory>/<owner id>/<attachment id>.<size>`.
 
-A file is a format version byte, a 12-byte nonce, and the AES-256-GCM ciphertext with its tag.
-The version and the relative path are the associated data, so a file that is moved to another
-account or attachment does not decrypt.
+The relative path is the associated data, so a file that is moved to another account or attachment
+does not decrypt.
 """
 
 import asyncio
-import errno
 import os
 import shutil
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from contextlib import suppress
 from datetime import UTC, datetime
+from itertools import chain
 from pathlib import Path
-from typing import Literal, get_args
+from typing import BinaryIO, Literal, get_args
 from uuid import UUID, uuid4
 
 import aiofiles
 import aiofiles.os
-from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
-from mendbook.errors import StorageFullError
+from mendbook.adapters.file_encryption import decrypt_file, encrypt_file
 
 FileSize = Literal["full", "thumbnail"]
 
-FORMAT_VERSION = b"\x01"
-NONCE_BYTES = 12
-HEADER_BYTES = len(FORMAT_VERSION) + NONCE_BYTES
 UUID_GLOB = "-".join("[0-9a-f]" * digit_count for digit_count in (8, 4, 4, 4, 12))
 
 
 class MediaStorage:
     def __init__(self, directory: Path, encryption_key: bytes) -> None:
         self._directory = directory
-        self._cipher = AESGCM(encryption_key)
+        self._key = encryption_key
 
     async def write_file(
-        self, owner_id: UUID, attachment_id: str, size: FileSize, content: bytes
+        self, owner_id: UUID, attachment_id: str, size: FileSize, file: BinaryIO
     ) -> None:
-        """Store `content` atomically; it survives a power failure once this returns."""
+        """Store `file` atomically; it survives a power failure once this returns."""
         path = self._get_path(owner_id, attachment_id, size)
-        encrypted_content = await asyncio.to_thread(self._encrypt_content, path, content)
-        try:
-            await write_durably(path, encrypted_content)
-        except OSError as error:
-            if is_disk_full(error):
-                raise StorageFullError("The media volume is full") from error
-            raise
+        await write_durably(path, encrypt_file(file, self._key, self._get_associated_data(path)))
 
-    async def read_file(self, owner_id: UUID, attachment_id: str, size: FileSize) -> bytes | None:
+    async def read_file(
+        self, owner_id: UUID, attachment_id: str, size: FileSize
+    ) -> Iterator[bytes] | None:
+        """Verify the file and return a blocking iterator of its chunks, or None if it is absent."""
         path = self._get_path(owner_id, attachment_id, size)
+        chunks = decrypt_file(path, self._key, self._get_associated_data(path))
         try:
-            async with aiofiles.open(path, "rb") as file:
-                encrypted_content = await file.read()
+            first_chunk = await asyncio.to_thread(lambda: next(chunks))
         except FileNotFoundError:
             return None
-        return await asyncio.to_thread(self._decrypt_content, path, encrypted_content)
+        return chain([first_chunk], chunks)
 
     async def has_file(self, owner_id: UUID, attachment_id: str, size: FileSize) -> bool:
         return await asyncio.to_thread(self._get_path(owner_id, attachment_id, size).exists)
@@ -93,30 +85,15 @@ class MediaStorage:
         return self._directory / str(owner_id) / f"{attachment_id}.{size}"
 
     def _get_associated_data(self, path: Path) -> bytes:
-        return FORMAT_VERSION + path.relative_to(self._directory).as_posix().encode()
-
-    def _encrypt_content(self, path: Path, content: bytes) -> bytes:
-        nonce = os.urandom(NONCE_BYTES)
-        ciphertext = self._cipher.encrypt(nonce, content, self._get_associated_data(path))
-        return FORMAT_VERSION + nonce + ciphertext
-
-    def _decrypt_content(self, path: Path, content: bytes) -> bytes:
-        version, nonce, ciphertext = content[:1], content[1:HEADER_BYTES], content[HEADER_BYTES:]
-        if version != FORMAT_VERSION:
-            raise ValueError(f"path={path} has the unknown format version {version!r}")
-        return self._cipher.decrypt(nonce, ciphertext, self._get_associated_data(path))
+        return path.relative_to(self._directory).as_posix().encode()
 
 
-def is_disk_full(error: BaseException | None) -> bool:
-    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)
-
-
-async def write_durably(path: Path, content: bytes) -> None:
+async def write_durably(path: Path, chunks: Iterable[bytes]) -> None:
     await aiofiles.os.makedirs(path.parent, mode=0o700, exist_ok=True)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     try:
         async with aiofiles.open(temporary_path, "wb") as file:
-            await file.write(content)
+            await file.writelines(chunks)
             await file.flush()
             await asyncio.to_thread(os.fsync, file.fileno())
         await aiofiles.os.replace(temporary_path, path)

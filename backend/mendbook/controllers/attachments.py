@@ -1,3 +1,4 @@
+from collections.abc import Iterator
 from datetime import UTC, datetime
 from typing import BinaryIO
 from uuid import UUID
@@ -41,8 +42,8 @@ async def add_attachment(
         attachment = (stored or create_row(owner_id, record_id, upload)) | describe_media(media)
         resolve_references("attachments", attachment, known_rows)
         await check_media_limits(connection, owner_id, attachment)
-        for size, content in media.files.items():
-            await storage.write_file(owner_id, attachment_id, size, content)
+        for size, converted_file in media.files.items():
+            await storage.write_file(owner_id, attachment_id, size, converted_file)
         await publish_rows(connection, owner_id, "attachments", [attachment])
     return attachment
 
@@ -63,15 +64,15 @@ async def update_attachment(
 
 async def read_attachment(
     services: Services, owner_id: UUID, attachment_id: UUID, size: FileSize
-) -> tuple[Row, bytes]:
+) -> tuple[Row, Iterator[bytes]]:
     async with services.database.connect() as connection:
         attachment = await load_row(connection, owner_id, "attachments", attachment_id)
     storage = services.media_storage
     if attachment and not is_tombstone(attachment):
-        content = await storage.read_file(owner_id, attachment["id"], size)
+        chunks = await storage.read_file(owner_id, attachment["id"], size)
         # After a restore, a phone requests the thumbnail to learn whether to upload the file again.
-        if content is not None and await storage.has_file(owner_id, attachment["id"], "full"):
-            return attachment, content
+        if chunks is not None and await storage.has_file(owner_id, attachment["id"], "full"):
+            return attachment, chunks
     raise NotFoundError(f"Attachment id={attachment_id} has no file of size={size}")
 
 
@@ -93,7 +94,7 @@ def describe_media(media: Media) -> Row:
         "contentType": media.content_type,
         "width": media.width,
         "height": media.height,
-        "bytes": len(media.files["full"]),
+        "bytes": media.byte_count,
     }
 
 

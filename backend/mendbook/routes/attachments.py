@@ -2,6 +2,7 @@ from typing import Annotated
 from urllib.parse import quote
 
 from fastapi import File, Response, UploadFile
+from fastapi.responses import StreamingResponse
 
 from mendbook.adapters.media_storage import FileSize
 from mendbook.controllers import attachments
@@ -46,13 +47,13 @@ async def download_attachment(
     attachment_id: PathId, caller: CurrentCaller, services: AppServices, size: FileSize = "full"
 ) -> Response:
     """Returns the file. Only images have a thumbnail."""
-    attachment, content = await attachments.read_attachment(
+    attachment, chunks = await attachments.read_attachment(
         services, caller.user.id, attachment_id, size
     )
     headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
     if file_name := attachment["fileName"]:
         headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"
-    return Response(content, media_type=attachment["contentType"], headers=headers)
+    return StreamingResponse(chunks, media_type=attachment["contentType"], headers=headers)
 
 
 @router.put("/attachments/{id}", response_model=Attachment | Tombstone)

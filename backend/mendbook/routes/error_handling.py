@@ -1,5 +1,6 @@
 """Maps every exception to an ErrorBody response."""
 
+import errno
 import logging
 from http import HTTPStatus
 
@@ -10,7 +11,6 @@ from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from mendbook import errors
-from mendbook.adapters.media_storage import is_disk_full
 from mendbook.database.connections import is_connection_failure
 from mendbook.logs import describe_error
 from mendbook.schemas.errors import ErrorBody
@@ -45,8 +45,16 @@ def classify_error(error: Exception) -> errors.ApiError:
         return error
     if is_connection_failure(error):
         return errors.DatabaseUnavailableError()
+    if is_disk_full(error):
+        message = "The media volume or the temporary directory is full"
+        logger.error(message)
+        return errors.StorageFullError(message)
     logger.error("Unexpected %s", describe_error(error))
     return errors.ApiError("The server failed to process the request")
+
+
+def is_disk_full(error: Exception) -> bool:
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)
 
 
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
@@ -62,8 +70,9 @@ def get_field_name(location: tuple[str | int, ...]) -> str:
 
 async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
     """Handle the errors of routing and of reading a request body."""
-    if is_disk_full(error.__cause__):
-        return build_response(errors.StorageFullError("The temporary directory is full"))
+    if isinstance(error.__cause__, OSError):
+        # Spooling an upload failed. FastAPI reports that as a 400, which a client does not retry.
+        return build_response(classify_error(error.__cause__))
     status = HTTPStatus(error.status_code)
     if status == HTTPStatus.BAD_REQUEST:
         return build_response(errors.ValidationFailedError({"body": error.detail}))

@@ -1,15 +1,16 @@
 """Checks that precede reading a request body. FastAPI runs dependencies only after buffering it."""
 
 from collections.abc import Callable, Coroutine
+from contextlib import AsyncExitStack
 from typing import Any
 
-from fastapi import APIRouter, HTTPException, Request, Response, Security
+from fastapi import APIRouter, Request, Response, Security
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
-from starlette.types import Message
 
 from mendbook.controllers.sessions import authenticate_token
 from mendbook.limits import MAX_JSON_BODY_BYTES, MAX_UPLOAD_BYTES
+from mendbook.routes.body_limits import LimitedRequest
 from mendbook.routes.dependencies import get_services
 
 MAX_FORM_BYTES = 64 * 1024
@@ -28,7 +29,8 @@ class PublicRoute(APIRoute):
 
         async def handle_checked_request(request: Request) -> Response:
             await self.authorize_request(request)
-            return await handle_request(limit_body(request, self.max_body_bytes))
+            async with AsyncExitStack() as cleanup:
+                return await handle_request(LimitedRequest(request, self.max_body_bytes, cleanup))
 
         return handle_checked_request
 
@@ -51,23 +53,3 @@ def create_authenticated_router(
 ) -> APIRouter:
     # The dependency declares the scheme in the OpenAPI document.
     return APIRouter(route_class=route_class, dependencies=[Security(bearer_scheme)])
-
-
-def limit_body(request: Request, max_body_bytes: int) -> Request:
-    """Reject a declared length at once, and a chunked body as soon as it passes the limit."""
-    received_bytes = 0
-
-    def check_size(body_bytes: int) -> None:
-        if body_bytes > max_body_bytes:
-            # FastAPI turns any other exception type into a 400 while it reads the body.
-            raise HTTPException(413, f"The request body exceeds {max_body_bytes} bytes")
-
-    async def receive_within_limit() -> Message:
-        nonlocal received_bytes
-        message = await request.receive()
-        received_bytes += len(message.get("body", b""))
-        check_size(received_bytes)
-        return message
-
-    check_size(int(request.headers.get("content-length", 0)))
-    return Request(request.scope, receive_within_limit)
