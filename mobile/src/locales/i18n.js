@@ -1,25 +1,5 @@
 import { createInstance } from "i18next";
-import common from "./en/common.json";
-import account from "./en/account.json";
-import contractors from "./en/contractors.json";
-import exporting from "./en/exporting.json";
-import importing from "./en/importing.json";
-import records from "./en/records.json";
-import reminders from "./en/reminders.json";
-import spending from "./en/spending.json";
-import units from "./en/units.json";
-
-const en = {
-  ...common,
-  ...account,
-  ...contractors,
-  ...exporting,
-  ...importing,
-  ...records,
-  ...reminders,
-  ...spending,
-  ...units,
-};
+import en from "./en.json";
 
 const i18n = createInstance();
 

@@ -4,19 +4,7 @@ import FailureScreen from "../components/common/FailureScreen";
 import { usePalette } from "../context/PaletteContext";
 import { useAppStore } from "../context/StoreContext";
 import { t } from "../locales/i18n";
-import MainTabs from "./MainTabs";
-import * as account from "./routes/account";
-import * as contractors from "./routes/contractors";
-import * as exporting from "./routes/export";
-import * as importing from "./routes/import";
-import * as records from "./routes/records";
-import * as reminders from "./routes/reminders";
-import * as spending from "./routes/spending";
-import * as units from "./routes/units";
-
-const AREAS = [account, contractors, exporting, importing, records, reminders, spending, units];
-const SCREENS = Object.assign({ MainTabs }, ...AREAS.map((area) => area.screens));
-const FORM_SCREENS = Object.assign({}, ...AREAS.map((area) => area.formScreens));
+import { FORM_SCREENS, SCREENS, SIGNED_OUT_SCREENS } from "./routes";
 
 // Forms are cards, not native modals: on iOS a native modal would cover toasts and block dialogs.
 const FORM_OPTIONS = { animation: "slide_from_bottom", animationDuration: 250 };
@@ -59,7 +47,7 @@ export default function RootNavigator() {
             <Stack.Group screenOptions={FORM_OPTIONS}>{renderScreens(FORM_SCREENS)}</Stack.Group>
           </>
         ) : (
-          renderScreens(account.signedOutScreens)
+          renderScreens(SIGNED_OUT_SCREENS)
         )}
       </Stack.Navigator>
     </NavigationContainer>
