@@ -1,5 +1,6 @@
 // An import key is "occurrence|origin|date|cents|title", and at most 200 characters long. It holds
 // only what the file says, so it still matches after the record or its unit is edited.
+import { memoize } from "es-toolkit";
 import { foldText, truncateCodePoints } from "../domain/text";
 import { getSignedCents } from "../domain/totals";
 import { getNameKey } from "./matchNames";
@@ -21,25 +22,34 @@ function getImportedSignature(importKey) {
  */
 export function createImportKeyFactory() {
   const occurrenceCounts = new Map();
+  const getOriginKey = memoize((origin) =>
+    truncateCodePoints(getNameKey(origin), MAX_KEY_PART_LENGTH).replaceAll("|", "/"),
+  );
   return (record, origin) => {
-    const originKey = truncateCodePoints(getNameKey(origin), MAX_KEY_PART_LENGTH);
-    const content = `${originKey.replaceAll("|", "/")}|${getSignature(record)}`;
+    const content = `${getOriginKey(origin)}|${getSignature(record)}`;
     const occurrence = (occurrenceCounts.get(content) ?? 0) + 1;
     occurrenceCounts.set(content, occurrence);
     return `${occurrence}|${content}`;
   };
 }
 
-function indexByUnitAndSignature(records) {
+/** Indexes `records` by their current and imported signatures, where one of `items` has the same. */
+function indexByUnitAndSignature(records, items) {
+  const itemCosts = new Set(items.map(({ record }) => record.costCents));
+  const itemSignatures = new Set(items.map(({ record }) => getImportedSignature(record.importKey)));
   const index = new Map();
+
+  function addRecord(record, signature) {
+    if (!itemSignatures.has(signature)) return;
+    const key = `${record.unitId}|${signature}`;
+    if (!index.has(key)) index.set(key, []);
+    index.get(key).push(record);
+  }
+
   for (const record of records) {
-    const signatures = new Set([getSignature(record)]);
-    if (record.importKey) signatures.add(getImportedSignature(record.importKey));
-    for (const signature of signatures) {
-      const key = `${record.unitId}|${signature}`;
-      if (!index.has(key)) index.set(key, []);
-      index.get(key).push(record);
-    }
+    // The cost excludes most records without folding their titles.
+    if (itemCosts.has(record.costCents)) addRecord(record, getSignature(record));
+    if (record.importKey) addRecord(record, getImportedSignature(record.importKey));
   }
   return index;
 }
@@ -55,10 +65,11 @@ export function findDuplicates(items, existingRecords) {
   const unmatchedRecords = new Set(
     existingRecords.filter((record) => !itemKeys.has(record.importKey)),
   );
-  const index = indexByUnitAndSignature(unmatchedRecords);
+  const index = indexByUnitAndSignature(unmatchedRecords, items);
 
   function claimMatchingRecord({ record, unit }) {
-    const candidates = (unit?.id && index.get(`${unit.id}|${getSignature(record)}`)) ?? [];
+    const signature = getImportedSignature(record.importKey);
+    const candidates = (unit?.id && index.get(`${unit.id}|${signature}`)) ?? [];
     while (candidates.length > 0) {
       if (unmatchedRecords.delete(candidates.pop())) return true;
     }

@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from "es-toolkit";
+import { memoize, uniq, uniqBy } from "es-toolkit";
 import { foldText } from "../domain/text";
 import { t } from "../locales/i18n";
 import { getNameKey } from "./matchNames";
@@ -59,19 +59,20 @@ function createUnitQuestion(includedEntries, entriesAbove) {
 
 /** "Upper" on the sheets "Alder" and "Birch" is two units if each sheet is a property. */
 function createSheetQuestion(entries) {
+  const getUnitKey = memoize(getNameKey);
   const candidates = uniqBy(
     entries.filter((entry) => entry.row.sheetName && entry.unitName && !entry.propertyName),
-    (entry) => `${entry.row.sheetName}\n${getNameKey(entry.unitName)}`,
+    (entry) => `${entry.row.sheetName}\n${getUnitKey(entry.unitName)}`,
   ).filter((entry) => isSpecificName(entry.row.sheetName));
 
   const sheetNamesByUnit = new Map();
   for (const { unitName, row } of candidates) {
-    const otherSheetName = sheetNamesByUnit.get(getNameKey(unitName));
+    const otherSheetName = sheetNamesByUnit.get(getUnitKey(unitName));
     if (otherSheetName) {
       const sheetNames = [otherSheetName, row.sheetName];
       return { type: "sheetUnits", unitName, sheetNames, defaultAnswer: "same" };
     }
-    sheetNamesByUnit.set(getNameKey(unitName), row.sheetName);
+    sheetNamesByUnit.set(getUnitKey(unitName), row.sheetName);
   }
   return undefined;
 }
