@@ -1,9 +1,15 @@
+import { memoize } from "es-toolkit";
 import { formatPlainAmount } from "./money";
 import { sortRecordsNewestFirst } from "./ordering";
 import { parseAmount } from "./parseAmount";
 import { foldText } from "./text";
 
 const PARTIAL_AMOUNT = /^[$£¥\u20a0-\u20c0]?(\d[\d.,]*)$/;
+
+// An unchanged record keeps its identity, so rebuilding the index folds only new and edited ones.
+const foldRecordText = memoize((record) => foldText(`${record.title} ${record.notes ?? ""}`), {
+  cache: new WeakMap(),
+});
 
 function foldNames(rows) {
   return new Map(Array.from(rows.values(), (row) => [row.id, foldText(row.name)]));
@@ -18,7 +24,7 @@ export function buildSearchIndex(records, units, contractors) {
     record,
     amountText: formatPlainAmount(record.costCents, "."),
     text: [
-      foldText(`${record.title} ${record.notes ?? ""}`),
+      foldRecordText(record),
       unitNames.get(record.unitId),
       contractorNames.get(record.contractorId),
     ].join(" "),

@@ -1,4 +1,6 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// Does not match a single space: replacing each one would nearly double the time of `foldText`.
+const IRREGULAR_WHITESPACE = /\s\s+|[^\S ]/g;
 const SURROGATE_PAIR_OR_UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 export function countCodePoints(text) {
@@ -21,6 +23,6 @@ export function foldText(text) {
     .replace(COMBINING_MARKS, "")
     .replace(/[‘’]/g, "'")
     .toLowerCase()
-    .replace(/\s+/g, " ")
+    .replace(IRREGULAR_WHITESPACE, " ")
     .trim();
 }

@@ -1,24 +1,24 @@
-import { groupBy } from "es-toolkit";
 import { getMonthKey } from "./calendarDate";
-import { sumCents } from "./totals";
+import { getSignedCents } from "./totals";
 
 /**
  * Flattens records into list items: a heading with the total for each month, then its records.
  * `sortedRecords` must be newest first.
  */
 export function buildTimelineItems(sortedRecords) {
-  const recordsByMonth = groupBy(sortedRecords, (record) => getMonthKey(record.date));
-
-  return Object.entries(recordsByMonth).flatMap(([monthKey, records]) => [
-    { type: "month", key: monthKey, totalCents: sumCents(records) },
-    ...records.map((record, index) => ({
-      type: "record",
-      key: record.id,
-      record,
-      isFirst: index === 0,
-      isLast: index === records.length - 1,
-    })),
-  ]);
+  const items = [];
+  let heading = null;
+  sortedRecords.forEach((record, index) => {
+    const isFirst = index === 0 || items.at(-1).isLast;
+    if (isFirst) {
+      heading = { type: "month", key: getMonthKey(record.date), totalCents: 0 };
+      items.push(heading);
+    }
+    heading.totalCents += getSignedCents(record);
+    const isLast = !sortedRecords[index + 1]?.date.startsWith(heading.key);
+    items.push({ type: "record", key: record.id, record, isFirst, isLast });
+  });
+  return items;
 }
 
 /** Returns the records whose values equal `fields`. A null value matches every record. */
