@@ -36,7 +36,7 @@ UPSERTS = {table.name: build_upsert(table) for table in (*TABLES.values(), tombs
 def select_by_ids(collection: str) -> Select[Any]:
     """Select a JSON array of the row, tombstone or null for each id in the parameter `collection`.
 
-    A subquery per id is always a key lookup. For `id = ANY(...)` the planner scans the whole
+    A subquery per id is a key lookup. For `id = ANY(...)` the planner scans the whole
     account whenever the statistics predate a large import. The ids are JSON because PostgreSQL
     estimates an SQL array by its length, and then plans every execution with a short one again.
     """
