@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
-from mendbook.controllers.row_writes import write_rows
+from mendbook.controllers.row_writes import IncomingRow, write_rows
 from mendbook.database.collections import Row
 from mendbook.database.connections import Database
 from mendbook.errors import ApiError, LimitExceededError, ValidationFailedError
@@ -23,30 +23,30 @@ async def push_rows(database: Database, owner_id: UUID, batch: PushRequest) -> d
     if row_count > MAX_BATCH_ROW_COUNT:
         raise LimitExceededError(f"row_count={row_count} exceeds {MAX_BATCH_ROW_COUNT}")
 
-    row_inputs: list[RowInput] = []
+    incoming_rows: list[IncomingRow] = []
     errors: list[RowError] = []
     for schema in SCHEMAS:
         for body in getattr(batch, schema.collection):
             try:
-                row_inputs.append(validate_row(schema, body))
+                incoming_rows.append((schema, validate_row(schema, body)))
             except ValidationFailedError as error:
                 errors.append(RowError(id=get_raw_id(body), code=error.code, message=str(error)))
 
     stored_rows: dict[str, list[Row]] = {schema.collection: [] for schema in SCHEMAS}
-    outcomes = await write_rows(database, owner_id, row_inputs)
-    for row_input, outcome in zip(row_inputs, outcomes, strict=True):
+    outcomes = await write_rows(database, owner_id, incoming_rows)
+    for (schema, row), outcome in zip(incoming_rows, outcomes, strict=True):
         if isinstance(outcome, ApiError):
-            errors.append(RowError(id=str(row_input.id), code=outcome.code, message=str(outcome)))
+            errors.append(RowError(id=row["id"], code=outcome.code, message=str(outcome)))
         else:
-            stored_rows[row_input.collection].append(outcome)
+            stored_rows[schema.collection].append(outcome)
     return {**stored_rows, "errors": [error.model_dump() for error in errors]}
 
 
-def validate_row(schema: type[RowInput], body: Any) -> RowInput:
+def validate_row(schema: type[RowInput], body: Any) -> Row:
     if not isinstance(body, dict) or body.get("id") is None:
         raise ValidationFailedError({"id": "Field required"})
     try:
-        return schema.model_validate(body)
+        return schema.model_validate(body).model_dump(mode="json")
     except ValidationError as error:
         fields = {str(item["loc"][0]): item["msg"] for item in error.errors()}
         raise ValidationFailedError(fields) from None

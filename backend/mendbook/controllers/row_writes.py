@@ -1,7 +1,6 @@
 """Merges and stores rows. One PUT and a full batch take the same few statements."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -16,6 +15,9 @@ from mendbook.database.row_store import IdsByCollection, RowIndex, count_rows, l
 from mendbook.errors import ApiError, LimitExceededError, ValidationFailedError
 from mendbook.limits import MAX_ROW_COUNTS
 from mendbook.schemas.rows import RowInput
+
+# A row in its wire format, and the schema that has validated it.
+IncomingRow = tuple[type[RowInput], Row]
 
 
 @dataclass
@@ -50,24 +52,24 @@ class WriteBatch:
 async def put_row(database: Database, owner_id: UUID, row_id: UUID, row_input: RowInput) -> Row:
     if row_input.id not in (None, row_id):
         raise ValidationFailedError({"id": f"{row_input.id} differs from {row_id} in the path"})
-    [outcome] = await write_rows(database, owner_id, [row_input.model_copy(update={"id": row_id})])
+    row = row_input.model_dump(mode="json") | {"id": str(row_id)}
+    [outcome] = await write_rows(database, owner_id, [(type(row_input), row)])
     if isinstance(outcome, ApiError):
         raise outcome
     return outcome
 
 
 async def write_rows(
-    database: Database, owner_id: UUID, row_inputs: Sequence[RowInput]
+    database: Database, owner_id: UUID, incoming_rows: list[IncomingRow]
 ) -> list[Row | ApiError]:
     """Return the stored row or the error of each input. Parents must precede their children."""
-    if not row_inputs:
+    if not incoming_rows:
         return []
-    incoming_rows = [(type(item), item.model_dump(mode="json")) for item in row_inputs]
     ids = collect_row_and_parent_ids(incoming_rows)
-    collections = {row_input.collection for row_input in row_inputs}
+    collections = {schema.collection for schema, _row in incoming_rows}
 
     async with database.begin() as connection:
-        revisions = await reserve_revisions(connection, owner_id, len(row_inputs))
+        revisions = await reserve_revisions(connection, owner_id, len(incoming_rows))
         batch = WriteBatch(
             await load_rows(connection, owner_id, ids),
             await count_rows_near_limit(connection, owner_id, collections, revisions.stop - 1),
@@ -88,7 +90,7 @@ async def write_rows(
     return outcomes
 
 
-def collect_row_and_parent_ids(rows: list[tuple[type[RowInput], Row]]) -> IdsByCollection:
+def collect_row_and_parent_ids(rows: list[IncomingRow]) -> IdsByCollection:
     ids: IdsByCollection = defaultdict(set)
     for schema, row in rows:
         ids[schema.collection].add(row["id"])

@@ -1,5 +1,6 @@
 """The base model and field types of every request and response."""
 
+import re
 import string
 from datetime import UTC, date, datetime
 from typing import Annotated
@@ -8,6 +9,9 @@ from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 from mendbook import limits
+
+# The output of format_instant, which is also what a phone sends.
+NORMALIZED_INSTANT_PATTERN = re.compile(r"\d{4}-\d\d-\d\dT(?!24)\d\d:\d\d:\d\d\.\d{3}Z", re.ASCII)
 
 
 class ApiModel(BaseModel):
@@ -25,6 +29,8 @@ def format_instant(instant: datetime) -> str:
 
 def normalize_instant(text: str) -> str:
     instant = datetime.fromisoformat(text)
+    if NORMALIZED_INSTANT_PATTERN.fullmatch(text):
+        return text
     if instant.tzinfo is None:
         raise ValueError("instant must end with Z or a UTC offset")
     try:
@@ -33,8 +39,9 @@ def normalize_instant(text: str) -> str:
         raise ValueError("instant must be within the years 1 to 9999") from None
 
 
-def normalize_calendar_date(text: str) -> str:
-    return date.fromisoformat(text).isoformat()
+def reject_nonexistent_date(text: str) -> str:
+    date.fromisoformat(text)
+    return text
 
 
 def reject_nul(text: str) -> str:
@@ -70,6 +77,6 @@ Instant = Annotated[
 CalendarDate = Annotated[
     str,
     Field(pattern=r"^[0-9]{4}-[0-9]{2}-[0-9]{2}$", json_schema_extra={"format": "date"}),
-    AfterValidator(normalize_calendar_date),
+    AfterValidator(reject_nonexistent_date),
 ]
 Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$")]

@@ -88,7 +88,7 @@ class RowInput(ApiModel):
     @field_validator("field_updated_at", mode="before")
     @classmethod
     def drop_unknown_fields(cls, value: Any) -> Any:
-        if not isinstance(value, dict):
+        if not value or not isinstance(value, dict):
             return value
         return {name: value[name] for name in cls.get_editable_fields() if name in value}
 

@@ -197,14 +197,24 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("owner_id", "id", name=op.f("pk_records")),
     )
-    op.create_index(op.f("ix_records_contractor_id"), "records", ["contractor_id"])
+    op.create_index(
+        op.f("ix_records_contractor_id"),
+        "records",
+        ["contractor_id"],
+        postgresql_where=sa.text("contractor_id IS NOT NULL"),
+    )
     op.create_index(
         op.f("ix_records_owner_id_revision"),
         "records",
         ["owner_id", "revision"],
         postgresql_where=sa.text("revision IS NOT NULL"),
     )
-    op.create_index(op.f("ix_records_reminder_id"), "records", ["reminder_id"])
+    op.create_index(
+        op.f("ix_records_reminder_id"),
+        "records",
+        ["reminder_id"],
+        postgresql_where=sa.text("reminder_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_records_unit_id"), "records", ["unit_id"])
     op.create_table(
         "attachments",
