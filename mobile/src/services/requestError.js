@@ -4,7 +4,7 @@ const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 export class RequestError extends Error {
   /**
    * @param {object} details
-   * @param {string} details.code The API's error code, or "unreachable" when the API did not answer.
+   * @param {string} details.code The API's error code, or "unreachable" without an API response.
    * @param {number} [details.status]
    * @param {number} [details.retryAfterSeconds]
    */

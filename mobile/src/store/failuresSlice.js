@@ -38,7 +38,7 @@ export function createFailuresSlice({ device, sessions }) {
         }
       }),
 
-    /** Deletes a row that the server never stored, and otherwise returns to the server's version. */
+    /** Deletes a row that the server never stored; any other returns to the server's version. */
     async discardItem(collection, id) {
       const { replica } = sessions.requireSession();
       // Only a full pull returns the server's version of a row that has not changed there.

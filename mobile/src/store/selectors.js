@@ -62,5 +62,5 @@ export const selectReminders = (state) => getReminderSelector(state.units)(state
 /** The number of rows, files, deletions and settings that the server has not acknowledged. */
 export const selectUnsentCount = (state) => state.unsentCount;
 
-/** `[{collection, row, code, isOrphan}]`: what the server refused, and rows that lost their parent. */
+/** `[{collection, row, code, isOrphan}]`: refused rows and rows that lost their parent. */
 export const selectFailedItems = (state) => state.failedItems;

@@ -27,7 +27,7 @@ function setUploadState(transaction, id, uploadState) {
   updateAttachment(transaction, id, (row) => ({ ...row, uploadState }));
 }
 
-/** After a restore every file is queued; a thumbnail request avoids resending those that survived. */
+/** A restore queues every file; a thumbnail request avoids resending those that survived. */
 async function isFileOnServer(httpClient, attachment) {
   if (!attachment.isOnServer || isPdf(attachment)) return false;
   try {

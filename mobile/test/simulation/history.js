@@ -15,7 +15,7 @@ function listDescendants(listRows, collection, id) {
 }
 
 export function createHistory(server) {
-  /** `{collection, id, field, value, replacedValue, savedAt}`; `savedAt` is null until confirmed. */
+  /** `{collection, id, field, value, replacedValue, savedAt}`; `savedAt` is null until saved. */
   const edits = [];
   /** `{bytes, recordIds}` by attachment id. */
   const photos = new Map();

@@ -33,7 +33,7 @@ const FAULTS = {
   }),
 };
 
-/** Returns a function that calls `respond` with latency, and with faults while `world.hasFaults`. */
+/** Returns a function that calls `respond` with latency, and faults while `world.hasFaults`. */
 export function createFaultyNetwork(world) {
   const { random } = world;
   return async (respond) => {

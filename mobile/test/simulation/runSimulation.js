@@ -53,7 +53,7 @@ async function runFaultPhase(world) {
   }
 }
 
-/** No fault justifies a refused row, so only orphans and exhausted uploads get the landlord's help. */
+/** No fault justifies a refusal, so only lost references and exhausted uploads are resolved. */
 async function resolveFailedItems(context) {
   const items = context.state.failedItems.filter(
     ({ isOrphan, code, row }) =>
