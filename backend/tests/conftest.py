@@ -1,9 +1,22 @@
 from contextlib import ExitStack
 
+import hypothesis
 import pytest
 
 from tests.support.servers import create_migrated_database, run_server
 from tests.support.social_sign_in import run_social_server
+
+hypothesis.settings.register_profile(
+    "quick",
+    max_examples=40,
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.register_profile(
+    "thorough", hypothesis.settings.get_profile("quick"), max_examples=400
+)
+hypothesis.settings.load_profile("quick")
 
 
 @pytest.fixture(scope="session")

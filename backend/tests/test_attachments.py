@@ -136,6 +136,17 @@ def test_full_disk_gives_a_retryable_error_and_stores_nothing(server, phone, rec
     assert phone.pull_page()["attachments"] == server.list_media_files(phone) == []
 
 
+def test_upload_that_filled_the_disk_succeeds_when_repeated(phone, record):
+    attachment_id = create_id()
+    # The full file and its two directories are flushed; the thumbnail fails.
+    with patch("os.fsync", side_effect=[None, None, None, OSError(errno.ENOSPC, "No space left")]):
+        assert phone.send_upload(record, id=attachment_id).status_code == 507
+
+    attachment = phone.upload_file(record, id=attachment_id)
+
+    assert phone.send_download(attachment, size="thumbnail").status_code == 200
+
+
 def test_full_temporary_directory_gives_a_retryable_error(phone, record):
     with patch("tempfile.TemporaryFile", side_effect=OSError(errno.ENOSPC, "No space left")):
         response = phone.send_upload(record, PDF_FILE.ljust(2 * 1024**2))

@@ -3,11 +3,11 @@ import json
 from uuid import UUID
 
 import pytest
-from websockets.exceptions import ConnectionClosed
 
 from mendbook.database.change_listener import ChangeListener
 from mendbook.database.connections import Database
 from tests.support.concurrency import TIMEOUT_SECONDS
+from tests.support.responses import receive_close_code
 from tests.support.rows import build_row, create_id
 from tests.support.servers import interrupt_database
 
@@ -24,12 +24,6 @@ CHANGES = {
 
 def receive_message(websocket):
     return json.loads(websocket.recv(TIMEOUT_SECONDS))
-
-
-def receive_close_code(websocket):
-    with pytest.raises(ConnectionClosed) as closure:
-        websocket.recv(TIMEOUT_SECONDS)
-    return closure.value.rcvd.code
 
 
 async def is_signalled_by(server, phone, action):

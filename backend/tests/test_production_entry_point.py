@@ -2,7 +2,6 @@
 
 import json
 import re
-import sys
 from contextlib import ExitStack
 from email import message_from_string
 
@@ -10,8 +9,9 @@ import pytest
 
 from dev.settings import create_dev_environment
 from tests.support.processes import run_python, start_process
-from tests.support.responses import get_error
-from tests.support.servers import open_listening_socket
+from tests.support.production_server import start_server_process
+from tests.support.responses import get_error, receive_close_code
+from tests.support.servers import open_listening_socket, open_websocket
 from tests.support.social_sign_in import APPLE_CREDENTIALS
 
 EMAIL = "dana@example.com"
@@ -25,7 +25,7 @@ def smtp_server():
 
 @pytest.fixture
 def start_production_server(database_url, tmp_path, smtp_server):
-    environment = create_dev_environment(database_url, tmp_path, "https://example.com") | {
+    smtp_variables = {
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": smtp_server.stdout.readline().strip(),
         "SMTP_SECURITY": "none",
@@ -35,9 +35,8 @@ def start_production_server(database_url, tmp_path, smtp_server):
 
     def start_uvicorn(**overrides):
         listening_socket, http = resources.enter_context(open_listening_socket())
-        descriptor = listening_socket.fileno()
-        command = [sys.executable, "-m", "uvicorn", "mendbook.main:app", f"--fd={descriptor}"]
-        process = start_process(command, environment | overrides, pass_fds=[descriptor])
+        variables = smtp_variables | overrides
+        process = start_server_process(listening_socket, database_url, tmp_path, **variables)
         return resources.enter_context(process), http
 
     with ExitStack() as resources:
@@ -91,6 +90,15 @@ def test_log_has_no_address_code_token_or_query_string(start_production_server, 
 
     assert "GET /sync HTTP" in log
     assert [secret for secret in (EMAIL, code, token, "private") if secret in log] == []
+
+
+def test_oversized_websocket_message_closes_with_1009(start_production_server):
+    _, http = start_production_server()
+
+    with open_websocket(http) as websocket:
+        websocket.send("a" * 5000)
+
+        assert receive_close_code(websocket) == 1009
 
 
 @pytest.mark.parametrize(

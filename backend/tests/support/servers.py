@@ -47,8 +47,7 @@ class Server:
         return Phone(self.http, **response.raise_for_status().json())
 
     def open_socket(self):
-        url = self.http.base_url.copy_with(scheme="ws", path="/updates")
-        return connect(str(url), proxy=None, open_timeout=TIMEOUT_SECONDS)
+        return open_websocket(self.http)
 
     @contextmanager
     def subscribe_to_updates(self, phone):
@@ -63,6 +62,11 @@ class Server:
 
     def list_media_files(self, phone):
         return sorted((self.settings.media_directory / phone.user["id"]).glob("*"))
+
+
+def open_websocket(http):
+    url = http.base_url.copy_with(scheme="ws", path="/updates")
+    return connect(str(url), proxy=None, open_timeout=TIMEOUT_SECONDS)
 
 
 @contextmanager
