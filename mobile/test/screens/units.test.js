@@ -161,3 +161,27 @@ describe("a unit with records", () => {
     expect(await screen.findByText("$265.50")).toBeOnTheScreen();
   });
 });
+
+describe("a repeat problem with 8 repairs", () => {
+  const getRepairRows = () => screen.getAllByRole("button", { name: / · Clogged drain/ });
+
+  beforeEach(async () => {
+    const unit = await addUnit(phone.store);
+    for (let index = 0; index < 8; index += 1) {
+      await addRecord(phone.store, unit, { title: "Clogged drain", category: "plumbing" });
+    }
+    await renderApp(phone);
+    await pressControl(/Unit 2B/);
+    await pressControl("Problems", "tab");
+  });
+
+  test("lists 6 of them", () => {
+    expect(getRepairRows()).toHaveLength(6);
+  });
+
+  test("lists all of them on request", async () => {
+    await pressControl("Show all 8 records");
+
+    expect(getRepairRows()).toHaveLength(8);
+  });
+});
