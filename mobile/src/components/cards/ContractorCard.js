@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { getInitials } from "../../domain/initials";
 import { t } from "../../locales/i18n";
 import Divider from "../common/Divider";
@@ -6,11 +7,11 @@ import ListRow from "../common/ListRow";
 import Surface from "../common/Surface";
 import TrailingAmount from "../common/TrailingAmount";
 
-export default function ContractorCard({ contractor, totalCents, ...surfaceProps }) {
+function ContractorCard({ contractor, totalCents, onPress, style }) {
   const { name, trade, phone, email } = contractor;
 
   return (
-    <Surface {...surfaceProps}>
+    <Surface onPress={() => onPress(contractor)} style={style}>
       <ListRow
         initials={getInitials(name)}
         title={name}
@@ -23,3 +24,5 @@ export default function ContractorCard({ contractor, totalCents, ...surfaceProps
     </Surface>
   );
 }
+
+export default memo(ContractorCard);

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import ContractorCard from "../../components/cards/ContractorCard";
 import BottomBar from "../../components/common/BottomBar";
@@ -19,6 +19,11 @@ export default function Contractors({ navigation }) {
   const contractors = useAppStore(selectContractors);
   const records = useAppStore(selectRecords);
   const totals = useMemo(() => sumCentsBy(records, (record) => record.contractorId), [records]);
+
+  const openContractor = useCallback(
+    (contractor) => navigation.navigate("ContractorDetail", { contractorId: contractor.id }),
+    [navigation],
+  );
 
   const titleBar = <TitleBar leading="back" title={t("contractors.title")} />;
   const addButton = (
@@ -48,7 +53,7 @@ export default function Contractors({ navigation }) {
       <ContractorCard
         contractor={contractor}
         totalCents={totals.get(contractor.id) ?? 0}
-        onPress={() => navigation.navigate("ContractorDetail", { contractorId: contractor.id })}
+        onPress={openContractor}
         style={styles.card}
       />
     );

@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { useAppStore } from "../../context/StoreContext";
 import { filterByDateRange } from "../../domain/totals";
 import { selectRecords, selectUnits } from "../../store/selectors";
@@ -23,13 +24,11 @@ export function useExportRequest({
   withAppendix,
 }) {
   const allRecords = useAppStore(selectRecords);
-  const allUnits = useAppStore(selectUnits);
   const user = useAppStore((state) => state.user);
   const today = useAppStore((state) => state.today);
 
-  const selectedUnits = useMemo(
-    () => allUnits.filter(({ id }) => unitIds.includes(id)),
-    [allUnits, unitIds],
+  const selectedUnits = useAppStore(
+    useShallow((state) => selectUnits(state).filter(({ id }) => unitIds.includes(id))),
   );
   const records = useMemo(
     () =>

@@ -1,11 +1,11 @@
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import Chip from "../../../components/common/Chip";
 import ChipRow from "../../../components/common/ChipRow";
 import TextField from "../../../components/fields/TextField";
 import { useDevice } from "../../../context/DeviceContext";
-import { useAppStore } from "../../../context/StoreContext";
+import { useStoreApi } from "../../../context/StoreContext";
 import { pickChangedFields } from "../../../domain/changedFields";
 import {
   buildTitleIndex,
@@ -24,7 +24,9 @@ export default function TitleField({ form, hasSuggestions, autoFocus }) {
   const { haptics } = useDevice();
   const { isSubmitted } = useFormState({ control });
   const [title, suggestedTitle] = useWatch({ control, name: ["title", "suggestedTitle"] });
-  const records = useAppStore((state) => (hasSuggestions ? selectRecords(state) : NO_RECORDS));
+  const store = useStoreApi();
+  // Read once, so that saving the record does not index the history again.
+  const [records] = useState(() => (hasSuggestions ? selectRecords(store.getState()) : NO_RECORDS));
   // The form appears first, and a long history is indexed in a second render.
   const deferredRecords = useDeferredValue(records, NO_RECORDS);
   const titleIndex = useMemo(() => buildTitleIndex(deferredRecords), [deferredRecords]);
