@@ -58,6 +58,11 @@ class ParentMissingError(ApiError):
     code = "parent_missing"
 
 
+class EpochChangedError(ApiError):
+    status_code = 409
+    code = "epoch_changed"
+
+
 class ParentDeletedError(ApiError):
     status_code = 410
     code = "parent_deleted"

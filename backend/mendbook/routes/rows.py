@@ -1,5 +1,6 @@
 from mendbook.controllers.row_deletion import delete_row
 from mendbook.controllers.row_writes import put_row
+from mendbook.errors import EpochChangedError
 from mendbook.routes.dependencies import AppServices, CurrentCaller, PathId
 from mendbook.routes.route_classes import create_authenticated_router
 from mendbook.routes.row_response import RowResponse
@@ -16,7 +17,12 @@ async def put_unit(
 
 
 @router.delete("/units/{id}", status_code=204)
-async def delete_unit(row_id: PathId, caller: CurrentCaller, services: AppServices) -> None:
+async def delete_unit(
+    row_id: PathId, caller: CurrentCaller, services: AppServices, epoch: str | None = None
+) -> None:
+    # A restore can undo a record's move out of the unit, and the cascade would then delete it.
+    if epoch not in (None, caller.epoch):
+        raise EpochChangedError(f"the epoch parameter is not the current epoch={caller.epoch}")
     await delete_row(services, caller.user.id, "units", row_id)
 
 

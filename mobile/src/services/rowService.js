@@ -7,6 +7,8 @@ export async function putRow(httpClient, collection, body) {
   return readJson(await httpClient.put(`/${collection}/${body.id}`, body), "id");
 }
 
-export async function deleteRemoteRow(httpClient, collection, id) {
-  assertNoContent(await httpClient.delete(`/${collection}/${id}`));
+/** The server refuses to delete a unit when `epoch` is given and is no longer its own. */
+export async function deleteRemoteRow(httpClient, collection, id, epoch) {
+  const params = collection === "units" ? { epoch } : {};
+  assertNoContent(await httpClient.delete(`/${collection}/${id}`, { params }));
 }

@@ -1,12 +1,6 @@
-import { LINKS, PARENTS } from "../sync/collections";
+import { PARENTS } from "../sync/collections";
 import { updateCheckpoint } from "../sync/metadata";
-import {
-  clearFailure,
-  createTombstone,
-  getReferencedRow,
-  isLive,
-  requeueRow,
-} from "../sync/rowStatus";
+import { clearFailure, createTombstone, isLive, requeueRow } from "../sync/rowStatus";
 import { applyDeletions, applySave } from "./rowEdits";
 
 /** Dates every field from creation, so the next pull replaces it with the server's value. */
@@ -30,12 +24,6 @@ export function createFailuresSlice({ device, sessions }) {
     retryItem: (collection, id) =>
       changeLiveRow(collection, id, (transaction, row) => {
         transaction.set(collection, id, clearFailure(row));
-        if (row.failureCode !== "parent_missing") return;
-        // Neither the server nor this phone has the linked row.
-        for (const link of LINKS[collection]) {
-          if (getReferencedRow(transaction, row, link)) continue;
-          applySave(transaction, collection, { id, [link.field]: null }, device.clock.now());
-        }
       }),
 
     /** Deletes a row that the server never stored; any other returns to the server's version. */

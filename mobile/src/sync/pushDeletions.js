@@ -1,6 +1,7 @@
 import { chunk, without } from "es-toolkit";
 import { deleteRemoteRow } from "../services/rowService";
 import { COLLECTIONS, ROW_COLLECTIONS } from "./collections";
+import { getCheckpoint } from "./metadata";
 import { createTombstone } from "./rowStatus";
 
 const CONCURRENT_REQUEST_COUNT = 6;
@@ -12,18 +13,19 @@ function listUnitIdsWithUnsentMoves(replica) {
   );
 }
 
-async function sendDeletion(httpClient, { collection, id }) {
+async function sendDeletion(httpClient, { collection, id }, epoch) {
   try {
-    await deleteRemoteRow(httpClient, collection, id);
+    await deleteRemoteRow(httpClient, collection, id, epoch);
     return createTombstone(id, "synced");
   } catch (error) {
-    if (!error.isPermanent) throw error;
+    if (!error.isPermanent || error.code === "epoch_changed") throw error;
     return createTombstone(id, "pending");
   }
 }
 
 /** Sends the pending tombstones. Resolves to whether there were any. */
 export async function pushDeletions({ replica, httpClient }) {
+  const { epoch } = getCheckpoint(replica);
   const deferredIds = new Set(listUnitIdsWithUnsentMoves(replica));
   const deletions = COLLECTIONS.flatMap((collection) =>
     replica
@@ -32,7 +34,9 @@ export async function pushDeletions({ replica, httpClient }) {
       .map(({ id }) => ({ collection, id })),
   );
   for (const group of chunk(deletions, CONCURRENT_REQUEST_COUNT)) {
-    const tombstones = await Promise.all(group.map((item) => sendDeletion(httpClient, item)));
+    const tombstones = await Promise.all(
+      group.map((item) => sendDeletion(httpClient, item, epoch)),
+    );
     await replica.transact((transaction) => {
       group.forEach(({ collection, id }, index) => {
         transaction.set(collection, id, tombstones[index]);

@@ -55,17 +55,26 @@ async function sendBatch(session, items) {
   ];
 }
 
-/** Returns false when the phone lacks a referenced row too, so that resending cannot succeed. */
 function requeueReferences(transaction, collection, row) {
-  const targets = REFERENCES[collection]
-    .filter((reference) => row[reference.field] !== null)
-    .map((reference) => [reference.collection, getReferencedRow(transaction, row, reference)]);
-  if (targets.some(([, target]) => !target)) return false;
-  for (const [targetCollection, target] of targets) {
-    if (target.syncState !== "synced") continue;
-    transaction.set(targetCollection, target.id, requeueRow(target));
+  for (const reference of REFERENCES[collection]) {
+    const target = getReferencedRow(transaction, row, reference);
+    if (target?.syncState !== "synced") continue;
+    transaction.set(reference.collection, target.id, requeueRow(target));
   }
-  return true;
+}
+
+/**
+ * Clears each link whose target this phone lacks too. The null is dated before the row's creation,
+ * so that a phone that has the target restores the link.
+ */
+function clearUnresolvableLinks(transaction, collection, id) {
+  for (const link of LINKS[collection]) {
+    const row = transaction.get(collection, id);
+    if (!row[link.field] || getReferencedRow(transaction, row, link)) continue;
+    const clearedAt = new Date(Date.parse(row.createdAt) - 1).toISOString();
+    const fieldUpdatedAt = { ...row.fieldUpdatedAt, [link.field]: clearedAt };
+    transaction.set(collection, id, { ...row, [link.field]: null, fieldUpdatedAt });
+  }
 }
 
 /** Records what a 410 `parent_deleted` says, which makes `row` an orphan. */
@@ -79,7 +88,8 @@ function applyRefusal(transaction, { collection, row, code }) {
   if (code === "parent_deleted") return applyParentDeletion(transaction, collection, row);
   if (code === "parent_missing") {
     if (isBlocked(transaction, collection, row)) return;
-    if (requeueReferences(transaction, collection, row)) return;
+    requeueReferences(transaction, collection, row);
+    return clearUnresolvableLinks(transaction, collection, row.id);
   }
   // An edit made during the request may have corrected the row.
   if (transaction.get(collection, row.id) !== row) return;

@@ -132,6 +132,34 @@ export function defineRowTests(context) {
     ]);
   });
 
+  test("keeps a unit whose deletion names another epoch", async () => {
+    const unit = await putNewRow(context, "units");
+
+    await expect(
+      deleteRemoteRow(context.httpClient, "units", unit.id, randomUUID()),
+    ).rejects.toMatchObject({ status: 409, code: "epoch_changed" });
+
+    expect((await pullChanges()).units).toEqual([unit]);
+  });
+
+  test("deletes a unit whose deletion names the current epoch", async () => {
+    const { id } = await putNewRow(context, "units");
+
+    await deleteRemoteRow(context.httpClient, "units", id, (await pullChanges()).epoch);
+
+    expect((await pullChanges()).units).toEqual([{ id, deleted: true }]);
+  });
+
+  test("replaces a null link that is dated before the row's creation", async () => {
+    const fieldUpdatedAt = { contractorId: "2027-01-15T11:59:59.999Z" };
+    const record = await putNewRecord(context, { fieldUpdatedAt });
+    const contractorId = (await putNewRow(context, "contractors")).id;
+
+    expect(await putRecord({ ...record, contractorId, fieldUpdatedAt: {} })).toMatchObject({
+      contractorId,
+    });
+  });
+
   test("answers a PUT with the tombstone of an id that was deleted first", async () => {
     const id = randomUUID();
     await deleteRow("units", id);

@@ -53,11 +53,10 @@ async function runFaultPhase(world) {
   }
 }
 
-/** No fault justifies a refusal, so only lost references and exhausted uploads are resolved. */
+/** No fault justifies a refusal, so only orphans and exhausted uploads are resolved. */
 async function resolveFailedItems(context) {
   const items = context.state.failedItems.filter(
-    ({ isOrphan, code, row }) =>
-      isOrphan || code === "parent_missing" || row.uploadAttemptCount > 5,
+    ({ isOrphan, row }) => isOrphan || row.uploadAttemptCount > 5,
   );
   if (items.length === 0) return;
   const unit = describeNewRow(context, "units");

@@ -111,5 +111,8 @@ export const AUTHENTICATED_ROUTES = {
   },
   "PUT /{collection}/{id}": ({ account, collection, id, body }) =>
     putRow(account, collection, { ...body, id }),
-  "DELETE /{collection}/{id}": ({ account, collection, id }) => deleteRow(account, collection, id),
+  "DELETE /{collection}/{id}"({ database, account, collection, id, params }) {
+    if (params.epoch && params.epoch !== database.epoch) throw new ApiError(409, "epoch_changed");
+    deleteRow(account, collection, id);
+  },
 };

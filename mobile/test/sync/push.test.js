@@ -146,13 +146,11 @@ test("sends the parent again after 409 parent_missing", async () => {
   ]);
 });
 
-test("clears on Retry a link that neither the server nor the phone can resolve", async () => {
+test("clears a link that neither the server nor the phone can resolve", async () => {
   const { phone, store, device, server, unit } = await createPhoneWithRecord();
   const record = await addRecord(store, unit, { contractorId: device.ids.createId() });
-  await syncPhones(phone);
 
-  await store.getState().retryItem("records", record.id);
-  await syncPhones(phone);
+  await syncPhones(phone, phone);
 
   expect(server.getRow("records", record.id).contractorId).toBeNull();
 });
