@@ -22,6 +22,7 @@ from mendbook.routes import (
     unsubscribe,
     updates,
 )
+from mendbook.routes.cache_control import NoStoreMiddleware
 from mendbook.routes.error_handling import add_error_handling
 from mendbook.schemas.errors import ErrorBody
 from mendbook.schemas.social_sign_in import ProviderName
@@ -82,6 +83,7 @@ def create_api() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     add_error_handling(app)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         GZipMiddleware,
         minimum_size=1400,

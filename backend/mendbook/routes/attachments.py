@@ -50,7 +50,7 @@ async def download_attachment(
     attachment, chunks = await attachments.read_attachment(
         services, caller.user.id, attachment_id, size
     )
-    headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+    headers = {"X-Content-Type-Options": "nosniff"}
     if file_name := attachment["fileName"]:
         headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"
     return StreamingResponse(chunks, media_type=attachment["contentType"], headers=headers)

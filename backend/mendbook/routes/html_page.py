@@ -5,7 +5,6 @@ from html import escape
 from fastapi.responses import HTMLResponse
 
 HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'"
     ),
