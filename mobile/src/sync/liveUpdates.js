@@ -23,7 +23,11 @@ export function connectLiveUpdates({ device, httpClient, getToken }, requestSync
     const token = await getToken();
     if (isDisconnected) return;
     socket = device.transport.openWebSocket(getUpdatesUrl(httpClient));
-    socket.onopen = () => socket.send(JSON.stringify({ token }));
+    socket.onopen = () => {
+      // Android ignores `close` on a socket that is still connecting.
+      if (isDisconnected) socket.close();
+      else socket.send(JSON.stringify({ token }));
+    };
     socket.onmessage = () => {
       failureCount = 0;
       requestSync();

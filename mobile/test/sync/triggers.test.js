@@ -87,6 +87,21 @@ test("reconnects the WebSocket and pulls what it missed", async () => {
   expect(getStoreRow(otherPhone, "records", record).title).toBe("Edited");
 });
 
+test("closes a WebSocket that opens after it was disconnected", async () => {
+  const { device, store } = await createPhoneWithRecord();
+  const socket = { send: jest.fn(), close: jest.fn() };
+  device.transport.openWebSocket = () => socket;
+  device.appState.setForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+  store.getState().stop();
+  socket.close.mockClear();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalled();
+  expect(socket.send).not.toHaveBeenCalled();
+});
+
 test("polls every 5 minutes", async () => {
   const { server } = await createPhoneWithRecord();
   server.requests.length = 0;
