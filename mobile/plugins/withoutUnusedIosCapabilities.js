@@ -17,7 +17,7 @@ function withoutBackgroundFetch(config) {
   });
 }
 
-/** List this plugin first in app.json: Expo applies the first plugin's changes last. */
+/** List this plugin first in app.config.js: Expo applies the first plugin's changes last. */
 module.exports = function withoutUnusedIosCapabilities(config) {
   return withPlugins(config, [withoutPushEntitlement, withoutBackgroundFetch]);
 };

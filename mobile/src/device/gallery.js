@@ -1,4 +1,10 @@
+import { delay } from "es-toolkit";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
+
+// iOS delivers the selection as the picker starts to slide away, and reports no end of that
+// animation. A Modal that unmounts below the picker stays on screen and blocks every touch.
+const IOS_DISMISSAL_DURATION_MS = 600;
 
 function getUris(result) {
   return result?.assets?.map((asset) => asset.uri) ?? [];
@@ -13,6 +19,7 @@ export const gallery = {
       orderedSelection: true,
       selectionLimit: limit,
     });
+    if (Platform.OS === "ios") await delay(IOS_DISMISSAL_DURATION_MS);
     return { permission: "granted", uris: getUris(result) };
   },
 

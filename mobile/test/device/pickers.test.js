@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { documentPicker } from "../../src/device/documentPicker";
 import { gallery } from "../../src/device/gallery";
@@ -14,15 +15,35 @@ describe("gallery", () => {
   const uris = ["file:///cache/ImagePicker/a.heic", "file:///cache/ImagePicker/b.jpeg"];
   const selection = { canceled: false, assets: uris.map((uri) => ({ uri, type: "image" })) };
 
-  beforeEach(() => ImagePicker.launchImageLibraryAsync.mockResolvedValue(selection));
+  async function pickImages() {
+    const result = gallery.pickImages({ limit: 5 });
+    await jest.runAllTimersAsync();
+    return result;
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(selection);
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test("waits for the dismissal animation only on iOS", async () => {
+    const onResolved = jest.fn();
+
+    gallery.pickImages({ limit: 5 }).then(onResolved);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(onResolved).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1);
+  });
 
   test("returns the chosen images without a permission prompt", async () => {
-    expect(await gallery.pickImages({ limit: 5 })).toEqual({ permission: "granted", uris });
+    expect(await pickImages()).toEqual({ permission: "granted", uris });
     expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test("offers only images, up to the limit", async () => {
-    await gallery.pickImages({ limit: 5 });
+    await pickImages();
 
     expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
       mediaTypes: ["images"],
@@ -34,7 +55,7 @@ describe("gallery", () => {
   test("returns no images when cancelled", async () => {
     ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT);
 
-    expect(await gallery.pickImages({ limit: 5 })).toMatchObject({ uris: [] });
+    expect(await pickImages()).toMatchObject({ uris: [] });
   });
 
   test.each([
