@@ -6,7 +6,13 @@ export const fonts = {
 };
 
 export const typography = {
-  amount: { fontFamily: fonts.extraBold, fontSize: 36, lineHeight: 44, letterSpacing: -0.8 },
+  // With a lineHeight, `adjustsFontSizeToFit` on iOS can shrink text that fits to 4 points.
+  amount: {
+    fontFamily: fonts.extraBold,
+    fontSize: 36,
+    includeFontPadding: false,
+    letterSpacing: -0.8,
+  },
   screenTitle: { fontFamily: fonts.extraBold, fontSize: 30, lineHeight: 38, letterSpacing: -0.8 },
   heading: { fontFamily: fonts.extraBold, fontSize: 24, lineHeight: 31, letterSpacing: -0.4 },
   section: { fontFamily: fonts.extraBold, fontSize: 19, lineHeight: 25, letterSpacing: -0.2 },

@@ -23,7 +23,7 @@ export default function PanelAmount({
       adjustsFontSizeToFit
       style={{
         fontSize,
-        lineHeight: Math.round(maxFontSize * 1.24),
+        minHeight: Math.round(maxFontSize * 1.24),
         letterSpacing: -fontSize / 50,
       }}
     >
