@@ -7,7 +7,12 @@ import { t } from "../locales/i18n";
 import { FORM_SCREENS, SCREENS, SIGNED_OUT_SCREENS } from "./routes";
 
 // Forms are cards, not native modals: on iOS a native modal would cover toasts and block dialogs.
-const FORM_OPTIONS = { animation: "slide_from_bottom", animationDuration: 250 };
+const FORM_OPTIONS = {
+  animation: "slide_from_bottom",
+  animationDuration: 250,
+  // iOS 26 takes a rightward drag anywhere for a swipe back, even one that pans a zoomed photo.
+  fullScreenGestureEnabled: false,
+};
 
 const Stack = createNativeStackNavigator();
 
