@@ -4,7 +4,8 @@ import { sortRecordsNewestFirst } from "./ordering";
 import { parseAmount } from "./parseAmount";
 import { foldText } from "./text";
 
-const PARTIAL_AMOUNT = /^[$£¥\u20a0-\u20c0]?(\d[\d.,]*)$/;
+const CURRENCY_SYMBOL = /[$£¥\u20a0-\u20c0]/g;
+const PARTIAL_AMOUNT = /^\d[\d.,]*$/;
 
 // An unchanged record keeps its identity, so rebuilding the index folds only new and edited ones.
 const foldRecordText = memoize((record) => foldText(`${record.title} ${record.notes ?? ""}`), {
@@ -20,7 +21,7 @@ export function buildSearchIndex(records, units, contractors) {
   const unitNames = foldNames(units);
   const contractorNames = foldNames(contractors);
 
-  return sortRecordsNewestFirst(records).map((record) => ({
+  const entries = sortRecordsNewestFirst(records).map((record) => ({
     record,
     amountText: formatPlainAmount(record.costCents, "."),
     text: [
@@ -29,13 +30,25 @@ export function buildSearchIndex(records, units, contractors) {
       contractorNames.get(record.contractorId),
     ].join(" "),
   }));
+  return { entries, unitNames: [...unitNames.values()] };
+}
+
+/** Words that are adjacent in a unit's name are one term, so "unit 2" does not match a cost of 250. */
+function splitTerms(foldedQuery, unitNames) {
+  const [firstWord, ...words] = foldedQuery.split(" ");
+  const terms = [firstWord];
+  for (const word of words) {
+    const phrase = `${terms.at(-1)} ${word}`;
+    if (unitNames.some((name) => name.includes(phrase))) terms[terms.length - 1] = phrase;
+    else terms.push(word);
+  }
+  return terms;
 }
 
 /** Returns what `amountText` starts with when `term` is the start of an amount, or null. */
 function getAmountPrefix(term, decimalSeparator) {
-  const numberText = PARTIAL_AMOUNT.exec(term)?.[1];
-  if (!numberText) return null;
-  return numberText.replace(/[.,]/g, (separator) => (separator === decimalSeparator ? "." : ""));
+  if (!PARTIAL_AMOUNT.test(term)) return null;
+  return term.replace(/[.,]/g, (separator) => (separator === decimalSeparator ? "." : ""));
 }
 
 function filterByTerm(entries, term, decimalSeparator) {
@@ -53,11 +66,12 @@ function filterByTerm(entries, term, decimalSeparator) {
 
 /** Returns the records that match every word of `query`, newest first. */
 export function searchRecords(searchIndex, query, decimalSeparator) {
-  const foldedQuery = foldText(query);
+  const foldedQuery = foldText(query.replace(CURRENCY_SYMBOL, ""));
   if (foldedQuery === "") return [];
 
-  let entries = searchIndex;
-  for (const term of foldedQuery.split(" "))
+  let { entries } = searchIndex;
+  for (const term of splitTerms(foldedQuery, searchIndex.unitNames)) {
     entries = filterByTerm(entries, term, decimalSeparator);
+  }
   return entries.map((entry) => entry.record);
 }
