@@ -52,11 +52,15 @@ const getReminderSelector = memoizeWeakly((units) =>
   createSelector("reminders", (reminders) =>
     reminders
       .filter((reminder) => !units.get(reminder.unitId).archived)
-      .sort((first, second) => compareIsoDates(first.nextDue, second.nextDue)),
+      .sort(
+        (first, second) =>
+          compareIsoDates(first.nextDue, second.nextDue) ||
+          compareByName(units.get(first.unitId), units.get(second.unitId)),
+      ),
   ),
 );
 
-/** The reminders of unarchived units, by due date. */
+/** The reminders of unarchived units, by due date and then by unit. */
 export const selectReminders = (state) => getReminderSelector(state.units)(state);
 
 /** The number of rows, files, deletions and settings that the server has not acknowledged. */

@@ -119,6 +119,20 @@ describe("Snooze", () => {
     expect(listRows("reminders")).toMatchObject([{ nextDue: "2027-01-12" }]);
   });
 
+  test.each([
+    [200, "2027-01-12"],
+    [1000, "2027-01-15"],
+  ])("pressed twice in %i ms moves 9 January to %s", async (intervalMs, expectedDue) => {
+    await addAirFilter({ nextDue: "2027-01-09" });
+    await pressOnRemindersTab(/^Snooze 3 days/);
+    await screen.findByText("Snoozed until Jan 12");
+
+    phone.device.clock.advance(intervalMs);
+    await pressControl(/^Snooze 3 days/);
+
+    expect(listRows("reminders")).toMatchObject([{ nextDue: expectedDue }]);
+  });
+
   test("can be undone", async () => {
     await addAirFilter();
     await pressOnRemindersTab(/^Snooze 3 days/);

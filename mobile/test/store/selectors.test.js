@@ -43,6 +43,14 @@ test("orders reminders by due date", async () => {
   expect(getIds(selectReminders(store.getState()))).toEqual([sooner.id, later.id]);
 });
 
+test("orders reminders with the same due date by unit", async () => {
+  const { store } = await createPhoneWithRecord();
+  const second = await addReminder(store, await addUnit(store, { name: "Unit 10" }));
+  const first = await addReminder(store, await addUnit(store, { name: "Unit 9" }));
+
+  expect(getIds(selectReminders(store.getState()))).toEqual([first.id, second.id]);
+});
+
 test("drops a unit's reminders when it is archived", async () => {
   const { store, unit } = await createPhoneWithRecord();
   await addReminder(store, unit);
