@@ -39,7 +39,13 @@ export function getPresetRanges(today, regionCode) {
   };
 }
 
-/** Returns last year from January to April, when tax returns are prepared, and otherwise this year. */
-export function getDefaultExportYear(today) {
-  return getYear(today) - (getMonth(today) <= LAST_TAX_SEASON_MONTH ? 1 : 0);
+/**
+ * Returns last year from January to April, when tax returns are prepared, if any of `records` is in
+ * it, and otherwise this year.
+ */
+export function getDefaultExportYear(today, records) {
+  const lastYear = getYear(today) - 1;
+  const isTaxSeason = getMonth(today) <= LAST_TAX_SEASON_MONTH;
+  const hasLastYearRecords = records.some((record) => getYear(record.date) === lastYear);
+  return isTaxSeason && hasLastYearRecords ? lastYear : getYear(today);
 }

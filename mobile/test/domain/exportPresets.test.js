@@ -30,5 +30,5 @@ test.each([
   ["2027-04-30", 2026],
   ["2027-05-01", 2027],
 ])("on %s the default year is %d", (today, expectedYear) => {
-  expect(getDefaultExportYear(today)).toBe(expectedYear);
+  expect(getDefaultExportYear(today, [{ date: "2026-06-01" }])).toBe(expectedYear);
 });

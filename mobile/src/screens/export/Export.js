@@ -1,17 +1,19 @@
 import { sumBy } from "es-toolkit";
+import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import ScrollScreen from "../../components/common/ScrollScreen";
 import TitleBar from "../../components/common/TitleBar";
-import { useAppStore } from "../../context/StoreContext";
+import { useAppStore, useStoreApi } from "../../context/StoreContext";
 import { useFormat } from "../../context/useFormat";
 import { getYearRange } from "../../domain/calendarDate";
 import { getDefaultExportYear } from "../../domain/exportPresets";
+import { filterByFields } from "../../domain/timeline";
 import { sumCents } from "../../domain/totals";
 import { exportRecords } from "../../export/createExport";
 import { listEntryFiles } from "../../export/ledger";
 import { findExceededLimit } from "../../export/sizeLimits";
 import { t } from "../../locales/i18n";
-import { selectUnits } from "../../store/selectors";
+import { selectRecords, selectUnits } from "../../store/selectors";
 import ExportControls from "./ExportControls";
 import ExportSummary from "./ExportSummary";
 import FormatFields from "./FormatFields";
@@ -19,12 +21,10 @@ import RangeFields from "./RangeFields";
 import UnitsField from "./UnitsField";
 import { useExportRequest } from "./useExportRequest";
 
-function getDefaultValues(
-  today,
-  { year = getDefaultExportYear(today), withAppendix = false, unitId } = {},
-) {
+function getDefaultValues(state, { year, withAppendix = false, unitId = null } = {}) {
+  const records = filterByFields(selectRecords(state), { unitId });
   return {
-    ...getYearRange(year),
+    ...getYearRange(year ?? getDefaultExportYear(state.today, records)),
     unitIds: unitId ? [unitId] : [],
     format: "pdf",
     withPhotos: true,
@@ -44,10 +44,12 @@ function getBlockingNotice(request, onSelectZip) {
 }
 
 export default function Export({ route }) {
+  const store = useStoreApi();
   const { formatCents } = useFormat();
   const today = useAppStore((state) => state.today);
   const units = useAppStore(selectUnits);
-  const { control, setValue } = useForm({ defaultValues: getDefaultValues(today, route.params) });
+  const [defaultValues] = useState(() => getDefaultValues(store.getState(), route.params));
+  const { control, setValue } = useForm({ defaultValues });
   const values = useWatch({ control });
   const request = useExportRequest(values);
   const { format, ledger, range, selectedUnits } = request;

@@ -53,6 +53,15 @@ test("starts with last year in January", async () => {
   expect(screen.getByRole("radio", { name: "Last year" })).toBeChecked();
 });
 
+test("starts with this year in January when last year has no records", async () => {
+  const phone = await createSignedInStore();
+  await addRecord(phone.store, await addUnit(phone.store), { date: "2027-01-10" });
+
+  await openExport(phone);
+
+  expect(screen.getByRole("radio", { name: "This year" })).toBeChecked();
+});
+
 test("starts with the appendix off", async () => {
   await openExport(await createPhone());
 
