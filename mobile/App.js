@@ -19,6 +19,7 @@ import { fontAssets } from "./src/styles/fontAssets";
 export default function App({ device }) {
   const store = getAppStore(device);
   const isStoreLoaded = useStore(store, (state) => state.status !== "loading");
+  const isSignedIn = useStore(store, (state) => state.status === "signedIn");
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const isReady = isStoreLoaded && (areFontsLoaded || fontError !== null);
 
@@ -40,7 +41,10 @@ export default function App({ device }) {
               <KeyboardProvider>
                 <PaletteStatusBar />
                 <ErrorBoundary>
-                  <FeedbackProvider>{isReady && <RootNavigator />}</FeedbackProvider>
+                  {/* The key closes a dialog or toast that is open when the session ends. */}
+                  <FeedbackProvider key={String(isSignedIn)}>
+                    {isReady && <RootNavigator />}
+                  </FeedbackProvider>
                 </ErrorBoundary>
               </KeyboardProvider>
             </SafeAreaProvider>

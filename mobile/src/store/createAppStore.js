@@ -23,6 +23,8 @@ export function createAppStore(device) {
       status: "loading",
       /** @type {null | "expired" | "accountDeleted"} */
       signOutReason: null,
+      /** While `signOutReason` is "expired", the email of the account whose data is kept. */
+      expiredEmail: null,
       today: toCalendarDate(device.clock.now()),
       appearance: "system",
       /** @type {null | "granted" | "denied" | "undetermined"} */

@@ -73,8 +73,9 @@ export function createSessionManager({ device, set, get }) {
     await session.replica.close();
   }
 
-  function showSignedOut(signOutReason) {
-    set({ ...EMPTY_VIEW, status: "signedOut", signOutReason });
+  function showSignedOut(signOutReason, replica) {
+    const expiredEmail = signOutReason === "expired" ? getAccount(replica).user.email : null;
+    set({ ...EMPTY_VIEW, status: "signedOut", signOutReason, expiredEmail });
     updateSyncStatus(IDLE_SYNC_STATUS);
   }
 
@@ -88,7 +89,7 @@ export function createSessionManager({ device, set, get }) {
         if (signOutReason === "expired") await device.secureStorage.deleteSessionToken();
         else await eraseUserData(device, session.namespace);
       } finally {
-        showSignedOut(signOutReason);
+        showSignedOut(signOutReason, session.replica);
       }
     });
   }
@@ -105,7 +106,7 @@ export function createSessionManager({ device, set, get }) {
       return showSignedOut(null);
     }
     const token = await device.secureStorage.readSessionToken().catch(() => undefined);
-    if (token === null) return showSignedOut("expired");
+    if (token === null) return showSignedOut("expired", replica);
     openSession({ namespace, replica, token });
   }
 

@@ -167,3 +167,36 @@ describe("Settings", () => {
     expect(phone.store.getState().records.get(record.id).unitId).toBe(remainingUnit.id);
   });
 });
+
+describe("a session that expires during Quick Log", () => {
+  let phone;
+
+  async function expireSession() {
+    phone.server.revokeSessions();
+    await act(() => phone.store.getState().syncNow());
+    await screen.findByLabelText("Email");
+  }
+
+  beforeEach(async () => {
+    phone = await createSignedInStore();
+    await addUnit(phone.store);
+    await renderApp(phone);
+    await pressControl("Log repair");
+    await enterText("What needed fixing?", "Loose hinge");
+  });
+
+  test("prefills the email of its account", async () => {
+    await expireSession();
+
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(TEST_EMAIL);
+  });
+
+  test("closes an open dialog", async () => {
+    await pressControl("Close");
+    await screen.findByText("Discard your changes?");
+
+    await expireSession();
+
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
+  });
+});

@@ -30,10 +30,11 @@ export default function SignIn({ navigation }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const signOutReason = useAppStore((state) => state.signOutReason);
+  const expiredEmail = useAppStore((state) => state.expiredEmail);
   const requestSignInCode = useAppStore((state) => state.requestSignInCode);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(createEmailStepSchema()),
-    defaultValues: { email: "" },
+    defaultValues: { email: expiredEmail ?? "" },
   });
 
   const submitEmail = handleSubmit(async ({ email }) => {
