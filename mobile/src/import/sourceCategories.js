@@ -10,7 +10,9 @@ const UNRELATED_CATEGORY = new RegExp(
     "insurance|tax(es)?(?! year)|utilit(y|ies)|gas (&|and) electric|water (&|and) sewer|recycling|" +
     "internet|(tele)?phone|hoa|dues|management|legal|accounting|admin|advertising|travel|" +
     "mileage|commissions?|bank (fees?|charges?)|transfers?|distributions?|contributions?|" +
-    "depreciation|credit card|groceries|restaurants?|dining|food|meals|entertainment|payroll)\\b",
+    "depreciation|credit card|groceries|restaurants?|dining|food|meals|entertainment|payroll|" +
+    "(kalt|warm)?mieten?|mieteinnahmen?|kaution|nebenkosten|hausgeld|darlehen|zinsen|grundsteuer|" +
+    "versicherung(en)?|alquiler|renta|hipoteca|seguros?|impuestos?|loyers?|assurances?|impots?)\\b",
 );
 // Narrower than the category words, because "Rent carpet cleaner" is maintenance.
 const UNRELATED_TITLE = new RegExp(

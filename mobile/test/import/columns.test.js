@@ -167,3 +167,16 @@ test("keeps a source category that is not one of ours in the notes", async () =>
 
   expect(record).toMatchObject({ category: "other", notes: "Category: Landscaping" });
 });
+
+test.each(["Miete", "Hipoteca", "Loyer"])(
+  "starts with the category %s deselected",
+  async (name) => {
+    const { records } = await planFile([
+      "Datum;Wohnung;Beschreibung;Betrag;Kategorie",
+      "14.01.2026;EG;Wasserhahn;185,50;Reparatur",
+      `15.01.2026;EG;Januar;900,00;${name}`,
+    ]);
+
+    expect(records).toMatchObject([{ title: "Wasserhahn" }]);
+  },
+);

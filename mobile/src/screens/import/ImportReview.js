@@ -3,7 +3,8 @@ import IconButton from "../../components/common/IconButton";
 import Notice from "../../components/common/Notice";
 import ScrollScreen from "../../components/common/ScrollScreen";
 import TitleBar from "../../components/common/TitleBar";
-import { getAnswer } from "../../import/choices";
+import { useFormExit } from "../../components/common/useFormExit";
+import { DEFAULT_CHOICES, getAnswer } from "../../import/choices";
 import { t } from "../../locales/i18n";
 import CategoriesSection from "./CategoriesSection";
 import ColumnsSection from "./ColumnsSection";
@@ -23,6 +24,7 @@ export default function ImportReview({ spreadsheet, choices, onChange, onImport,
     (question) => getAnswer(question, choices) === undefined,
   ).length;
   const choiceProps = { choices, onChange };
+  useFormExit(choices !== DEFAULT_CHOICES);
 
   const footer =
     items.length === 0 ? (

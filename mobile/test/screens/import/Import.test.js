@@ -215,3 +215,12 @@ describe("importing", () => {
     expect(listRows("records")).toEqual([]);
   });
 });
+
+test("asks before leaving a review with an answered question", async () => {
+  await reviewFile("repairs.csv", "Date,Unit,Work,Cost\n03/04/2026,2B,Tap,85");
+  await pressControl("Mar 4, 2026", "radio");
+
+  await pressControl("Back");
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
