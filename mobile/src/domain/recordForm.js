@@ -96,7 +96,12 @@ export function createRecordSchema({ unitIds, locale, formatCents }) {
       addIssue("splitUnitIds", t("quickLog.split.mismatch", amounts));
     }
 
-    const bill = { totalCents: cost, unitCount: shares.length, formatCents };
+    const bill = {
+      totalCents: cost,
+      isRefund: fields.isRefund,
+      unitCount: shares.length,
+      formatCents,
+    };
     const notes = appendBillNote(fields.notes, bill);
     const excessLength = countCodePoints(notes ?? "") - MAX_NOTES_LENGTH;
     if (excessLength > 0) addIssue("notes", t("quickLog.split.longNotes", { count: excessLength }));

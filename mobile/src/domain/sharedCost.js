@@ -27,8 +27,9 @@ export function allocateShares(totalCents, unitIds, fixedCentsByUnit) {
 }
 
 /** Returns `notes` followed by a line that states the whole bill, if there is one. */
-export function appendBillNote(notes, { totalCents, unitCount, formatCents }) {
+export function appendBillNote(notes, { totalCents, isRefund, unitCount, formatCents }) {
   if (totalCents === 0) return notes;
-  const billNote = t("quickLog.split.note", { total: formatCents(totalCents), unitCount });
+  const key = isRefund ? "quickLog.split.refundNote" : "quickLog.split.note";
+  const billNote = t(key, { total: formatCents(totalCents), unitCount });
   return notes ? `${notes}\n${billNote}` : billNote;
 }

@@ -78,6 +78,12 @@ describe("a split", () => {
     expect(parseValues({ ...SPLIT, unitId: null }).shares).toHaveLength(3);
   });
 
+  test("names a refund in the notes", () => {
+    expect(parseValues({ ...SPLIT, isRefund: true }).notes).toBe(
+      "Share of a $100.00 refund split between 3 units.",
+    );
+  });
+
   test("adds the whole bill to the notes", () => {
     expect(parseValues({ ...SPLIT, notes: "North side" }).notes).toBe(
       "North side\nShare of a $100.00 bill split between 3 units.",

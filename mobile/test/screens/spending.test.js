@@ -1,15 +1,16 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createSignedInStore } from "../support/createSignedInStore";
 import { enterText, pressControl, renderApp } from "../support/renderApp";
-import { addContractor, addRecord, addUnit } from "../support/sampleRows";
+import { addAttachment, addContractor, addRecord, addUnit } from "../support/sampleRows";
 
 let phone;
+let faucetRecord;
 
 beforeEach(async () => {
   phone = await createSignedInStore();
   const unit = await addUnit(phone.store);
   const { id: contractorId } = await addContractor(phone.store, { phone: "(555) 010-0199" });
-  await addRecord(phone.store, unit, {
+  faucetRecord = await addRecord(phone.store, unit, {
     title: "Faucet",
     category: "plumbing",
     costCents: 10000,
@@ -59,6 +60,31 @@ describe("Spending", () => {
     await pressControl("Gallery");
 
     expect(await screen.findByText("Every receipt is in")).toBeOnTheScreen();
+  });
+
+  test("marks an existing photo as a missing receipt", async () => {
+    await act(() => addAttachment(phone, faucetRecord, { kind: "photo" }));
+    await pressControl("Tax summary", "switch");
+    await pressControl(/^Add$|no receipt/);
+    await pressControl("Faucet");
+    await pressControl(/A photo you already added/);
+    await pressControl("Mark as receipt", "checkbox");
+    await pressControl("Close");
+
+    expect(await screen.findByText("Every receipt is in")).toBeOnTheScreen();
+  });
+
+  test("opens a record once on a double tap", async () => {
+    await pressControl("Plumbing");
+    const card = screen.getByRole("button", { name: /Faucet/ });
+    await act(async () => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
+
+    await pressControl("Back");
+
+    expect(screen.getByRole("heading", { name: "Plumbing" })).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,16 @@ beforeEach(async () => {
   phone = await createSignedInStore();
 });
 
+test("warns when a unit's name is taken", async () => {
+  await addUnit(phone.store, { name: "Unit 1" });
+  await renderApp(phone);
+  await pressControl("Add unit");
+
+  await enterText("Name", "unit 1 ");
+
+  expect(screen.getByText(/Another unit has this name/)).toBeOnTheScreen();
+});
+
 describe("a new unit", () => {
   beforeEach(async () => {
     await renderApp(phone);

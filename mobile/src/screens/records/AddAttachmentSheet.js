@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator } from "react-native";
 import AttachmentErrorNotice from "../../components/attachments/AttachmentErrorNotice";
 import ListRow from "../../components/common/ListRow";
@@ -5,8 +6,10 @@ import Sheet from "../../components/common/Sheet";
 import { useDevice } from "../../context/DeviceContext";
 import { useFeedback } from "../../context/FeedbackContext";
 import { usePalette } from "../../context/PaletteContext";
+import { isReceipt } from "../../domain/taxSummary";
 import { t } from "../../locales/i18n";
 import { SOURCE_ICONS, useAttachmentPicker } from "./useAttachmentPicker";
+import { useAttachments } from "./useAttachments";
 
 const SOURCES_BY_KIND = { photo: ["camera", "gallery"], receipt: ["camera", "gallery", "pdf"] };
 
@@ -15,10 +18,18 @@ const SOURCES_BY_KIND = { photo: ["camera", "gallery"], receipt: ["camera", "gal
  * because iOS drops a picker that is presented while a sheet closes.
  */
 export default function AddAttachmentSheet({ recordId, kind, onClose }) {
+  const navigation = useNavigation();
   const { haptics } = useDevice();
   const { showToast } = useFeedback();
   const { brandForeground } = usePalette();
-  const { pickFrom, busySource, errorCode } = useAttachmentPicker({ recordId, isDraft: false });
+  const target = { recordId, isDraft: false };
+  const { pickFrom, busySource, errorCode } = useAttachmentPicker(target);
+  const firstPhoto = useAttachments(target).find((attachment) => !isReceipt(attachment));
+
+  function openPhotos() {
+    onClose();
+    navigation.navigate("AttachmentViewer", { target, attachmentId: firstPhoto.id });
+  }
 
   async function addFrom(source) {
     const result = await pickFrom(source, kind);
@@ -33,6 +44,14 @@ export default function AddAttachmentSheet({ recordId, kind, onClose }) {
   return (
     <Sheet title={t(`attachments.add.${kind}`)} onClose={onClose}>
       {errorCode && <AttachmentErrorNotice errorCode={errorCode} />}
+      {kind === "receipt" && firstPhoto && (
+        <ListRow
+          icon="receipt-outline"
+          title={t("attachments.existingPhoto")}
+          subtitle={t("attachments.existingPhotoHint")}
+          onPress={openPhotos}
+        />
+      )}
       {SOURCES_BY_KIND[kind].map((source) => (
         <ListRow
           key={source}

@@ -36,7 +36,7 @@ export default function RecordTimeline({
   const items = useMemo(() => buildTimelineItems(records), [records]);
 
   const openRecord = useCallback(
-    (record) => navigation.push("RecordDetail", { recordId: record.id }),
+    (record) => navigation.navigate("RecordDetail", { recordId: record.id }),
     [navigation],
   );
 

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import Button from "../../components/common/Button";
 import FormScreen from "../../components/common/FormScreen";
 import ListRow from "../../components/common/ListRow";
@@ -14,6 +14,7 @@ import { useAppStore, useStoreApi } from "../../context/StoreContext";
 import { useFormat } from "../../context/useFormat";
 import { useSave } from "../../context/useSave";
 import { pickChangedFields } from "../../domain/changedFields";
+import { foldText } from "../../domain/text";
 import { sumCents } from "../../domain/totals";
 import { createUnitSchema } from "../../domain/unitSchema";
 import { t } from "../../locales/i18n";
@@ -27,7 +28,8 @@ export default function UnitForm({ navigation, route }) {
   const { confirm } = useFeedback();
   const { formatCents } = useFormat();
   const units = useAppStore((state) => state.units);
-  const [initialUnit] = useState(units.get(unitId));
+  const [initialUnits] = useState(units);
+  const initialUnit = initialUnits.get(unitId);
   const { control, handleSubmit, setFocus, setValue, formState } = useForm({
     resolver: zodResolver(createUnitSchema(units.size - (unitId ? 1 : 0))),
     defaultValues: {
@@ -36,6 +38,10 @@ export default function UnitForm({ navigation, route }) {
       problemNotes: initialUnit?.problemNotes ?? "",
     },
   });
+  const foldedName = foldText(useWatch({ control, name: "name" }));
+  const isNameTaken = [...initialUnits.values()].some(
+    ({ id, name }) => id !== unitId && foldText(name) === foldedName,
+  );
   const unit = units.get(unitId);
   const isMissing = Boolean(unitId) && !unit;
   const { exitForm, isExiting } = useFormExit(formState.isDirty && !isMissing);
@@ -90,6 +96,7 @@ export default function UnitForm({ navigation, route }) {
         control={control}
         name="name"
         label={t("unitForm.name")}
+        hint={isNameTaken && t("unitForm.nameTaken")}
         placeholder={t("unitForm.namePlaceholder")}
         autoFocus={!unit}
         autoCapitalize="words"

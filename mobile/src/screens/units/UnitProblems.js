@@ -37,7 +37,7 @@ export default function UnitProblems({ unit, records }) {
         <RepeatProblemCard
           key={problem.category}
           problem={problem}
-          onPressRecord={(record) => navigation.push("RecordDetail", { recordId: record.id })}
+          onPressRecord={(record) => navigation.navigate("RecordDetail", { recordId: record.id })}
         />
       ))}
     </>
