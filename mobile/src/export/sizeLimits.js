@@ -5,9 +5,10 @@ import { listAppendixFiles, listThumbnailFiles } from "./report/reportFiles";
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 const MAXIMUMS = {
-  // The printer takes the whole report, with every thumbnail, as one string.
+  // The printer takes the whole report, with every thumbnail, as one string. Android's WebView
+  // refuses one over 15 MiB, and a detailed thumbnail adds about 18 KB.
   pdfRecordCount: 3000,
-  pdfThumbnailCount: 1000,
+  pdfThumbnailCount: 700,
   // PDF viewers on phones become unusable with larger files.
   pdfReceiptMegabytes: 400,
   // fflate does not write ZIP64, so an archive stays below 65,535 entries and 4 GB.

@@ -20,11 +20,11 @@ test("limits the records in a PDF", () => {
 });
 
 test("limits the thumbnails in a PDF", () => {
-  expect(findLimit(1001, [PHOTO])).toMatchObject({ name: "pdfThumbnailCount" });
+  expect(findLimit(701, [PHOTO])).toMatchObject({ name: "pdfThumbnailCount" });
 });
 
 test("ignores photos that the PDF leaves out", () => {
-  expect(findLimit(1001, [PHOTO], { options: { withPhotos: false } })).toBeUndefined();
+  expect(findLimit(701, [PHOTO], { options: { withPhotos: false } })).toBeUndefined();
 });
 
 test("limits the size of the appendix", () => {
