@@ -4,6 +4,7 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi.websockets import WebSocketState
 from pydantic import BaseModel, ValidationError
 
 from mendbook.controllers.sessions import authenticate_token, decode_token
@@ -58,7 +59,8 @@ async def send_signals(websocket: WebSocket, services: Services, token: str) -> 
     with services.change_listener.subscribe(user_id) as changed:
         await authenticate_token(services, token)
         await websocket.send_json(PULL_SIGNAL)
-        while True:
+        # On Python 3.11, a cancellation can be lost during the wait for a pooled connection.
+        while websocket.client_state is WebSocketState.CONNECTED:
             await changed.wait()
             changed.clear()
             # A revoked session gets this last signal, so that its pull receives the 401.
