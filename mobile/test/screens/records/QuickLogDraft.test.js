@@ -202,3 +202,19 @@ describe("the draft of an edit", () => {
     expect(listRows(phone, "attachments")).toHaveLength(1);
   });
 });
+
+describe("typing with no pause", () => {
+  afterEach(() => jest.useRealTimers());
+
+  test("stores a draft", async () => {
+    await openQuickLog(phone);
+    jest.useFakeTimers();
+
+    for (const text of ["L", "Le", "Lea", "Leak"]) {
+      await enterText(TITLE_LABEL, text);
+      await act(() => jest.advanceTimersByTimeAsync(100));
+    }
+
+    expect(listDrafts(phone.store.getState())).toHaveLength(1);
+  });
+});

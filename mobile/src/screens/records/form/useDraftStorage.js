@@ -1,4 +1,4 @@
-import { debounce, isEqual, noop } from "es-toolkit";
+import { isEqual, noop, throttle } from "es-toolkit";
 import { useEffect, useRef } from "react";
 import { useDevice } from "../../../context/DeviceContext";
 import { useStoreApi } from "../../../context/StoreContext";
@@ -20,12 +20,14 @@ export function useDraftStorage({ subscribe, getValues }, draftForm) {
   const key = getDraftFormKey(draftForm.recordId);
 
   useEffect(() => {
-    const scheduleWrite = debounce(() => {
+    function writeDraft() {
       if (isRemovedRef.current) return;
       const values = getValues();
       const value = isEqual(values, draftForm.initialValues) ? null : { ...draftForm, values };
       store.getState().setLocalValue(key, value).catch(noop);
-    }, WRITE_DELAY_MS);
+    }
+
+    const scheduleWrite = throttle(writeDraft, WRITE_DELAY_MS, { edges: ["trailing"] });
     scheduleWriteRef.current = scheduleWrite;
     const unsubscribeForm = subscribe({ formState: { values: true }, callback: scheduleWrite });
     const unsubscribeAppState = appState.onChange(scheduleWrite.flush);
