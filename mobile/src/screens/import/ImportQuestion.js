@@ -1,3 +1,4 @@
+import { union } from "es-toolkit";
 import { useFormat } from "../../context/useFormat";
 import { getAnswer, setAnswer } from "../../import/choices";
 import { t } from "../../locales/i18n";
@@ -15,9 +16,9 @@ function describeQuestion(question, { formatCents, formatFullDate }) {
     case "dateOrder":
       return {
         values: question,
-        options: Object.entries(question.readings).map(([value, date]) => ({
+        options: union([question.defaultAnswer], Object.keys(question.readings)).map((value) => ({
           value,
-          label: formatFullDate(date),
+          label: formatFullDate(question.readings[value]),
         })),
       };
     case "expenseSign":

@@ -224,3 +224,11 @@ test("asks before leaving a review with an answered question", async () => {
 
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
+
+test("offers the day-first reading of a date first in the UK", async () => {
+  phone = await createSignedInStore({ overrides: { locale: { languageTag: "en-GB" } } });
+
+  await reviewFile("repairs.csv", "Date,Unit,Work,Cost\n03/04/2026,2B,Tap,85");
+
+  expect(screen.getAllByRole("radio")[0]).toHaveTextContent("3 Apr 2026");
+});
