@@ -1,11 +1,11 @@
 import { sumBy } from "es-toolkit";
 import { t } from "../locales/i18n";
 import { splitCents } from "./money";
-import { foldText } from "./text";
+import { foldAddress } from "./unitAddress";
 
 /** Returns the ids of the units at the address of `unitId` if there are several, or else of all. */
 export function getDefaultSplitUnitIds(units, unitId) {
-  const getAddressKey = (unit) => foldText(unit?.address ?? "");
+  const getAddressKey = (unit) => foldAddress(unit?.address);
   const addressKey = getAddressKey(units.find((unit) => unit.id === unitId));
   const unitsAtAddress = units.filter((unit) => addressKey && getAddressKey(unit) === addressKey);
   return (unitsAtAddress.length > 1 ? unitsAtAddress : units).map((unit) => unit.id);

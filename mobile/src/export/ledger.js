@@ -1,12 +1,12 @@
 import { groupBy, partition } from "es-toolkit";
 import { compareByName, compareRecordsNewestFirst } from "../domain/ordering";
 import { isReceipt } from "../domain/taxSummary";
-import { foldText } from "../domain/text";
+import { foldAddress } from "../domain/unitAddress";
 
 const ALPHABET = "abcdefghijklmnopqrstuvwxyz";
 
 function getPropertyKey(unit) {
-  const addressKey = foldText((unit.address ?? "").replace(/[.,]/g, " "));
+  const addressKey = foldAddress(unit.address);
   return addressKey ? `address:${addressKey}` : `unit:${unit.id}`;
 }
 

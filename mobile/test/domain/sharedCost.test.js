@@ -37,7 +37,7 @@ describe("allocateShares", () => {
 describe("getDefaultSplitUnitIds", () => {
   const units = [
     { id: "1A", address: "14 Alder Street" },
-    { id: "2B", address: "14  alder street" },
+    { id: "2B", address: "14,  alder street." },
     { id: "cottage", address: null },
     { id: "loft", address: null },
   ];

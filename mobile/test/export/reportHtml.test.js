@@ -37,6 +37,15 @@ test("subtracts a refund from the total", () => {
   ).toContain("Total $194.25");
 });
 
+test.each([
+  ["Unit 1, 5 Elm Ave", "Unit 1, 5 Elm Ave"],
+  ["15 Elm Ave", "15 Elm Ave, 5 Elm Ave."],
+])("heads the records of %j at 5 Elm Ave. with %j", (name, expectedHeading) => {
+  const html = renderHtml({ units: [{ id: "unit", name, address: "5 Elm Ave." }] });
+
+  expect(html).toContain(`<h2>${expectedHeading}</h2>`);
+});
+
 test("totals the units at one address by expense type", () => {
   const text = renderText({
     units: ["1A", "2B"].map((name) => ({ id: name, name, address: "14 Alder Street" })),

@@ -4,6 +4,7 @@ import { useFormat } from "../../context/useFormat";
 import { countDaysBetween } from "../../domain/calendarDate";
 import { getUnitInitials } from "../../domain/initials";
 import { getDueState } from "../../domain/reminderSchedule";
+import { getAddressLine } from "../../domain/unitAddress";
 import { t } from "../../locales/i18n";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
@@ -30,7 +31,7 @@ function UnitCard({ unit, yearCents, openCount, nextReminder, today, onPress }) 
       <ListRow
         initials={getUnitInitials(unit.name)}
         title={unit.name}
-        subtitle={unit.address}
+        subtitle={getAddressLine(unit)}
         trailing={<TrailingAmount cents={yearCents} caption={t("unitCard.thisYear")} />}
       />
       <Divider />

@@ -1,5 +1,6 @@
 import { isPdf } from "../../domain/attachments";
 import { getSignedCents } from "../../domain/totals";
+import { getAddressLine } from "../../domain/unitAddress";
 import { t } from "../../locales/i18n";
 import { markup } from "./markup";
 import { getReceiptLabel, selectThumbnailAttachments } from "./reportFiles";
@@ -80,7 +81,7 @@ export function renderUnitTable({ key: unit, entries, totalCents }, context) {
     { header: t("report.cost"), className: "amount" },
   ];
   return renderTable({
-    title: unit.address ? `${unit.name}, ${unit.address}` : unit.name,
+    title: [unit.name, getAddressLine(unit)].filter(Boolean).join(", "),
     columns,
     rows: entries.map((entry) => renderRecord(columns, entry, context)),
     totalCells: [

@@ -9,6 +9,7 @@ import { useAppStore } from "../../context/StoreContext";
 import { useSave } from "../../context/useSave";
 import { getUnitInitials } from "../../domain/initials";
 import { sortRecordsNewestFirst } from "../../domain/ordering";
+import { getAddressLine } from "../../domain/unitAddress";
 import { t } from "../../locales/i18n";
 import { selectRecords, selectUnits } from "../../store/selectors";
 import RecordTimeline from "../records/RecordTimeline";
@@ -55,7 +56,7 @@ export default function MoveOrphan({ navigation, route }) {
             key={unit.id}
             initials={getUnitInitials(unit.name)}
             title={unit.name}
-            subtitle={unit.address}
+            subtitle={getAddressLine(unit)}
             onPress={() => moveToParent(unit)}
           />
         ))}

@@ -4,6 +4,7 @@ import Button from "../../components/common/Button";
 import ListRow from "../../components/common/ListRow";
 import RowList from "../../components/common/RowList";
 import TrailingAmount from "../../components/common/TrailingAmount";
+import { getAddressLine } from "../../domain/unitAddress";
 import { t } from "../../locales/i18n";
 
 export default function ArchivedUnits({ summaries, onPressUnit }) {
@@ -29,7 +30,7 @@ export default function ArchivedUnits({ summaries, onPressUnit }) {
               icon="archive-outline"
               tone="neutral"
               title={unit.name}
-              subtitle={unit.address}
+              subtitle={getAddressLine(unit)}
               trailing={<TrailingAmount cents={yearCents} caption={t("unitCard.thisYear")} />}
               onPress={() => onPressUnit(unit)}
             />

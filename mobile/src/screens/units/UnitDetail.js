@@ -13,6 +13,7 @@ import { useAppStore } from "../../context/StoreContext";
 import { useSave } from "../../context/useSave";
 import { sortRecordsNewestFirst } from "../../domain/ordering";
 import { filterByFields } from "../../domain/timeline";
+import { getAddressLine } from "../../domain/unitAddress";
 import { t } from "../../locales/i18n";
 import { selectRecordsByUnit } from "../../store/selectors";
 import RecordTimeline from "../records/RecordTimeline";
@@ -75,7 +76,7 @@ export default function UnitDetail({ navigation, route }) {
 
   return (
     <Screen>
-      <TitleBar leading="back" title={unit.name} subtitle={unit.address}>
+      <TitleBar leading="back" title={unit.name} subtitle={getAddressLine(unit)}>
         {records.length > 0 && (
           <IconButton
             icon="share-outline"
