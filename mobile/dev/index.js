@@ -3,6 +3,7 @@ import App from "../App";
 import PhoneFrame from "./components/PhoneFrame";
 import PreviewOverlay from "./components/PreviewOverlay";
 import { createControls } from "./createControls";
+import "./fakes/announcements";
 import { createPreviewDevice } from "./fakes/createPreviewDevice";
 import "./preview.css";
 

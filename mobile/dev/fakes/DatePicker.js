@@ -44,7 +44,7 @@ export default function DatePicker({ value, isDark, accentColor, onChange }) {
       {dates.map((date, index) => (
         <button
           key={date}
-          aria-label={date}
+          aria-label={`${index + 1}, ${date}`}
           aria-pressed={date === value}
           style={{ gridColumn: toLocalDate(date).getDay() + 1 }}
           onClick={() => onChange(date)}

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useReducedMotion } from "react-native-reanimated";
 import FailureScreen from "../components/common/FailureScreen";
 import { usePalette } from "../context/PaletteContext";
 import { useAppStore } from "../context/StoreContext";
@@ -13,6 +14,7 @@ const FORM_OPTIONS = {
   // iOS 26 takes a rightward drag anywhere for a swipe back, even one that pans a zoomed photo.
   fullScreenGestureEnabled: false,
 };
+const REDUCED_MOTION_OPTIONS = { animation: "fade" };
 
 const Stack = createNativeStackNavigator();
 
@@ -31,6 +33,7 @@ export default function RootNavigator() {
   const palette = usePalette();
   const status = useAppStore((state) => state.status);
   const start = useAppStore((state) => state.start);
+  const motionOptions = useReducedMotion() && REDUCED_MOTION_OPTIONS;
 
   if (status === "loadFailed") {
     return (
@@ -45,11 +48,13 @@ export default function RootNavigator() {
 
   return (
     <NavigationContainer theme={createNavigationTheme(palette)} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...motionOptions }}>
         {status === "signedIn" ? (
           <>
             {renderScreens(SCREENS)}
-            <Stack.Group screenOptions={FORM_OPTIONS}>{renderScreens(FORM_SCREENS)}</Stack.Group>
+            <Stack.Group screenOptions={{ ...FORM_OPTIONS, ...motionOptions }}>
+              {renderScreens(FORM_SCREENS)}
+            </Stack.Group>
           </>
         ) : (
           renderScreens(SIGNED_OUT_SCREENS)

@@ -31,17 +31,17 @@ export default function TabBar({ state, descriptors, navigation }) {
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={`${TAB_ICONS[name]}${isSelected ? "" : "-outline"}`} color={color} />
-              {count > 0 && (
-                <View style={styles.count}>
-                  <AppText variant="badge" color="onBrand" allowFontScaling={false}>
-                    {count}
-                  </AppText>
-                </View>
-              )}
             </View>
             <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
               {label}
             </AppText>
+            {count > 0 && (
+              <View style={styles.count}>
+                <AppText variant="badge" color="onBrand" allowFontScaling={false}>
+                  {count}
+                </AppText>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -69,8 +69,9 @@ const createStyles = (palette) =>
     selectedIndicator: { backgroundColor: palette.brandTint },
     count: {
       position: "absolute",
-      top: -4,
-      left: 35,
+      top: 4,
+      left: "50%",
+      marginLeft: 6,
       minWidth: 18,
       alignItems: "center",
       paddingHorizontal: 5,

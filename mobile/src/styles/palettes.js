@@ -2,12 +2,10 @@ const sharedColors = {
   brandFill: "#7C3AED",
   brandFillDeep: "#5B21B6",
   onBrand: "#FFFFFF",
-  onBrandSecondary: "#F3E8FF",
   onBrandSurface: "rgba(31, 22, 51, 0.32)",
   illustrationHighlight: "#EC4899",
   brandSoft: "#C4B5FD",
   floatingShadow: "rgba(91, 33, 182, 0.35)",
-  mediaBackground: "#000000",
 };
 
 export const lightPalette = {
@@ -20,6 +18,7 @@ export const lightPalette = {
   textPrimary: "#1F1633",
   textSecondary: "#6B5E82",
   divider: "#EADCFB",
+  buttonOutline: "#E2D2F7",
   fieldOutline: "#9A8CB3",
   errorForeground: "#B91C1C",
   errorSurface: "#FEF2F2",
@@ -42,6 +41,7 @@ export const darkPalette = {
   textPrimary: "#E8E0F0",
   textSecondary: "#A79CC0",
   divider: "#2D2640",
+  buttonOutline: "#443A61",
   fieldOutline: "#6F638A",
   errorForeground: "#F87171",
   errorSurface: "#2D0A0A",

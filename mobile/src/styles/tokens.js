@@ -32,3 +32,5 @@ export const radius = { card: 28, sheet: 30, button: 22, field: 20, tile: 16, fu
 export const spacing = { gutter: 18, gap: 12, cardPadding: 16 };
 
 export const sizes = { control: 58, touchTarget: 44, floatingButtonClearance: 90 };
+
+export const ANIMATION_DURATION_MS = 180;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { createSignedInStore, relaunchApp } from "../support/createSignedInStore";
-import { enterText, pressControl, renderApp } from "../support/renderApp";
+import { enterText, pressControl, pressTab, renderApp, TAB_ROLE } from "../support/renderApp";
 import { addContractor, addRecord, addReminder, addUnit } from "../support/sampleRows";
 
 const ALERTS_OFF_MESSAGE = "Alerts are off. Reminders still show here.";
@@ -22,7 +22,7 @@ async function setAlertPermission(permission, options) {
 
 async function openRemindersTab() {
   await renderApp(phone);
-  await pressControl(/^Reminders/, "tab");
+  await pressTab(/^Reminders/);
 }
 
 async function pressOnRemindersTab(name) {
@@ -42,7 +42,7 @@ describe("Reminders tab", () => {
   test("offers to add a unit when there is none", async () => {
     await phone.store.getState().deleteRow("units", unit.id);
 
-    await pressOnRemindersTab("Add a unit");
+    await pressOnRemindersTab("Add unit");
 
     expect(await findHeading("Add unit")).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe("Reminders tab", () => {
 
     await openRemindersTab();
 
-    expect(await findHeading("Getting your reminders")).toBeOnTheScreen();
+    expect(await findHeading("Getting your records")).toBeOnTheScreen();
   });
 
   test("lists overdue reminders first, then those due today, upcoming and paused", async () => {
@@ -65,7 +65,7 @@ describe("Reminders tab", () => {
     await openRemindersTab();
 
     const cards = await screen.findAllByRole("button", { name: /every 3 months/ });
-    expect(cards[0]).toHaveTextContent(/Air filter.*4 days late/);
+    expect(cards[0]).toHaveTextContent(/Air filter.*4 days overdue/);
     expect(cards[1]).toHaveTextContent(/Lock battery.*Today/);
     expect(cards[2]).toHaveTextContent(/Inspection.*Jan 23/);
     expect(cards[3]).toHaveTextContent(/Gutters.*Paused/);
@@ -87,7 +87,7 @@ describe("Reminders tab", () => {
     phone.device.clock.setTime("2027-01-10T08:00");
     await returnToForeground();
 
-    expect(await screen.findByRole("tab", { name: "Reminders, 1 due" })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: "Reminders, 1 due" })).toBeOnTheScreen();
   });
 
   test("resumes a paused reminder", async () => {
@@ -261,7 +261,7 @@ describe("Reminder Form", () => {
 
     await enterText("Repeat every", "2");
     await pressControl(/^Days, weeks or months/);
-    await pressControl("weeks", "radio");
+    await pressControl("Weeks", "radio");
     await pressControl(/^Alert time/);
     await pressControl(/^6:00\sPM/, "radio");
     await saveReminder();
@@ -333,7 +333,7 @@ describe("Reminder Form", () => {
     await addAirFilter();
     await pressOnRemindersTab(/^Edit/);
 
-    await pressControl("Pause this reminder", "switch");
+    await pressControl("Pause reminder", "switch");
     await saveReminder();
 
     expect(await findHeading("Paused")).toBeOnTheScreen();
@@ -343,7 +343,7 @@ describe("Reminder Form", () => {
     const reminder = await addAirFilter();
     await addRecord(phone.store, unit, { reminderId: reminder.id });
     await pressOnRemindersTab(/every 3 months/);
-    await pressControl("Edit");
+    await pressControl("Edit reminder");
 
     await pressControl("Delete reminder");
     await pressControl("Delete");
@@ -356,7 +356,7 @@ describe("Reminder Form", () => {
     const otherUnit = await addUnit(phone.store, { name: "Unit 3C" });
     await renderApp(phone);
     await pressControl(/Unit 3C/);
-    await pressControl("Reminders", "tab");
+    await pressTab("Reminders");
 
     await pressControl("Add reminder");
     await saveReminder();

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import AppText from "../../src/components/common/AppText";
 import { createSignedInStore } from "../support/createSignedInStore";
-import { enterText, pressControl, renderApp } from "../support/renderApp";
+import { enterText, pressControl, pressTab, renderApp } from "../support/renderApp";
 import { addContractor, addRecord, addReminder, addUnit } from "../support/sampleRows";
 
 // Every row shows its name in an AppText, so the calls to AppText tell which rows rendered.
@@ -78,7 +78,7 @@ test("editing a contractor re-renders only its card", async () => {
 });
 
 test("editing a reminder re-renders only its card", async () => {
-  await pressControl(/Reminders/, "tab");
+  await pressTab(/Reminders/);
   await screen.findByText("Test alarms");
 
   expect(await captureEdit("reminders", { intervalCount: 6 })).toEqual(["Flush heater"]);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { createSignedInStore } from "../support/createSignedInStore";
-import { enterText, pressControl, renderApp } from "../support/renderApp";
+import { enterText, pressControl, pressTab, renderApp } from "../support/renderApp";
 import { addAttachment, addContractor, addRecord, addUnit } from "../support/sampleRows";
 
 let phone;
@@ -27,7 +28,7 @@ beforeEach(async () => {
 });
 
 describe("Spending", () => {
-  beforeEach(() => pressControl("Spending", "tab"));
+  beforeEach(() => pressTab("Spending"));
 
   test("compares the year with the previous one", () => {
     expect(screen.getByText("$120.00 more than 2026")).toBeOnTheScreen();
@@ -37,6 +38,15 @@ describe("Spending", () => {
     await pressControl("Previous year");
 
     expect(screen.getByRole("button", { name: "May" })).toHaveTextContent(/\$30\.00/);
+  });
+
+  test("announces the total of the chosen year", async () => {
+    await pressControl("Previous year");
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      "2026: $30.00",
+      { queue: true },
+    );
   });
 
   test("opens the records behind a row", async () => {
@@ -55,7 +65,7 @@ describe("Spending", () => {
   test("adds a missing receipt from the tax summary", async () => {
     phone.device.gallery.queueImages([phone.device.imageProcessor.putImage()]);
     await pressControl("Tax summary", "switch");
-    await pressControl("Add");
+    await pressControl(/no receipt/);
     await pressControl("Faucet");
     await pressControl("Gallery");
 
@@ -65,7 +75,7 @@ describe("Spending", () => {
   test("marks an existing photo as a missing receipt", async () => {
     await act(() => addAttachment(phone, faucetRecord, { kind: "photo" }));
     await pressControl("Tax summary", "switch");
-    await pressControl(/^Add$|no receipt/);
+    await pressControl(/no receipt/);
     await pressControl("Faucet");
     await pressControl(/A photo you already added/);
     await pressControl("Mark as receipt", "checkbox");
@@ -86,6 +96,22 @@ describe("Spending", () => {
 
     expect(screen.getByRole("heading", { name: "Plumbing" })).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ["Spending", pressTab],
+  ["Contractors", pressControl],
+])("%s does not claim to be empty during the first download", async (name, openScreen) => {
+  const syncStatus = { ...phone.store.getState().syncStatus, isFirstDownload: true };
+  await act(async () => {
+    phone.device.network.setOnline(false);
+    await phone.store.getState().syncNow();
+    phone.store.setState({ records: new Map(), contractors: new Map(), syncStatus });
+  });
+
+  await openScreen(name);
+
+  expect(screen.getByRole("heading", { name: "Getting your records" })).toBeOnTheScreen();
 });
 
 describe("Contractors", () => {

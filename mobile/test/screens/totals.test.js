@@ -5,7 +5,7 @@ import Papa from "papaparse";
 import { MAX_COST_CENTS } from "../../src/domain/limits";
 import { EXPENSE_TYPES, STATUSES } from "../../src/domain/recordOptions";
 import { createSignedInStore } from "../support/createSignedInStore";
-import { pressControl, renderApp } from "../support/renderApp";
+import { pressControl, pressTab, renderApp } from "../support/renderApp";
 import { addRecord, addUnit } from "../support/sampleRows";
 
 const UNIT_NAMES = ["Unit 1A", "Unit 2B", "Cottage"];
@@ -60,7 +60,7 @@ async function readYearTotals(records) {
     totals.unitDetail += readScreenCents("This year");
     await pressControl("Back");
   }
-  await pressControl("Spending", "tab");
+  await pressTab("Spending");
   totals.spending = readScreenCents("Total for the year");
 
   await pressControl("Export");

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { createSignedInStore } from "../support/createSignedInStore";
-import { enterText, pressControl, renderApp } from "../support/renderApp";
+import { enterText, pressControl, pressTab, renderApp } from "../support/renderApp";
 import { addRecord, addReminder, addUnit } from "../support/sampleRows";
 
 let phone;
@@ -182,7 +182,7 @@ describe("a repeat problem with 8 repairs", () => {
     }
     await renderApp(phone);
     await pressControl(/Unit 2B/);
-    await pressControl("Problems", "tab");
+    await pressTab("Problems");
   });
 
   test("lists 6 of them", () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import App from "../../App";
 
 /** Renders the whole app on `phone` (see createSignedInStore) and waits for its first screen. */
@@ -15,6 +16,11 @@ export async function pressControl(name, role = "button") {
     fireEvent.press(control);
   });
 }
+
+/** The role of a tab. On iOS a tab is a button with a selected state. */
+export const TAB_ROLE = Platform.select({ ios: "button", default: "tab" });
+
+export const pressTab = (name) => pressControl(name, TAB_ROLE);
 
 /** Replaces the text of the field with `label`. */
 export async function enterText(label, text) {

@@ -2,7 +2,6 @@ import { useDevice } from "../../context/DeviceContext";
 import { describeAttachmentError } from "../../domain/attachments";
 import { t } from "../../locales/i18n";
 import Notice from "../common/Notice";
-import { useAnnouncement } from "../common/useAnnouncement";
 
 const PERMISSION_ICONS = { cameraDenied: "camera-outline", galleryDenied: "images-outline" };
 
@@ -11,14 +10,13 @@ export default function AttachmentErrorNotice({ errorCode }) {
   const { linkOpener } = useDevice();
   const message = describeAttachmentError(errorCode);
   const permissionIcon = PERMISSION_ICONS[errorCode];
-  // Notice announces only errors.
-  useAnnouncement(permissionIcon && message);
 
   if (!permissionIcon) return <Notice tone="error" message={message} />;
   return (
     <Notice
       icon={permissionIcon}
       message={message}
+      isAnnounced
       action={{ label: t("common.openSettings"), onPress: () => linkOpener.openSettings() }}
     />
   );

@@ -1,5 +1,7 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import { t } from "../../locales/i18n";
+import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import { useAttachmentUri } from "./useAttachmentUri";
 
@@ -10,11 +12,19 @@ export default function AttachmentThumbnail({ attachment }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
       {uri && <Image source={{ uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
-      {isUnavailable && <Icon name="cloud-offline-outline" size={24} color="textSecondary" />}
+      {isUnavailable && (
+        <>
+          <Icon name="cloud-offline-outline" size={24} color="textSecondary" />
+          <AppText variant="badge" color="textSecondary" style={styles.label}>
+            {t("attachments.notDownloaded")}
+          </AppText>
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: "center", justifyContent: "center" },
+  container: { alignItems: "center", justifyContent: "center", gap: 2, padding: 4 },
+  label: { textAlign: "center" },
 });

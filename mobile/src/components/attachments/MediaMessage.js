@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from "react-native";
+import { spacing } from "../../styles/tokens";
 import EmptyState from "../common/EmptyState";
 
 /** An EmptyState in place of a picture. It scrolls when large text does not fit. */
@@ -11,5 +12,5 @@ export default function MediaMessage(emptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
 });

@@ -10,9 +10,10 @@ import { radius, spacing } from "../../styles/tokens";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
 import Divider from "../common/Divider";
+import FadeIn from "../common/FadeIn";
 import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
 import SyncBadge from "../common/SyncBadge";
+import CardRow from "./CardRow";
 
 /** One record of a month. Consecutive records from `isFirst` to `isLast` join into one card. */
 function RecordCard({
@@ -30,32 +31,29 @@ function RecordCard({
   const dateText = formatCalendarDate(record.date, languageTag, "monthDay");
 
   return (
-    <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+    <FadeIn style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider />}
-      <ListRow
+      <CardRow
         icon={CATEGORY_ICONS[record.category]}
         title={record.title}
         subtitle={[dateText, unitName, contractorName].filter(Boolean).join(" · ")}
         onPress={() => onPress(record)}
-        trailing={
-          <View style={styles.trailing}>
-            <AppText variant="rowTitle" isTabular>
-              {formatCents(getSignedCents(record))}
-            </AppText>
-            <View style={styles.badges}>
-              {hasReceipt && (
-                <View accessible role="img" aria-label={t("recordCard.hasReceipt")}>
-                  <Icon name="receipt-outline" size={16} color="textSecondary" />
-                </View>
-              )}
-              {record.status === "open" && <Badge label={t("status.open")} tone="warning" />}
-              {record.isRefund && <Badge label={t("recordCard.refund")} tone="success" />}
-              {syncState !== "synced" && <SyncBadge syncState={syncState} />}
-            </View>
-          </View>
+        titleTrailing={
+          <AppText variant="rowTitle" isTabular>
+            {formatCents(getSignedCents(record))}
+          </AppText>
         }
-      />
-    </View>
+      >
+        {hasReceipt && (
+          <View accessible role="img" aria-label={t("recordCard.hasReceipt")}>
+            <Icon name="receipt-outline" size={16} color="textSecondary" />
+          </View>
+        )}
+        {record.status === "open" && <Badge label={t("status.open")} tone="warning" />}
+        {record.isRefund && <Badge label={t("recordCard.refund")} tone="success" />}
+        {syncState !== "synced" && <SyncBadge syncState={syncState} />}
+      </CardRow>
+    </FadeIn>
   );
 }
 
@@ -85,14 +83,5 @@ const createStyles = (palette) =>
       borderBottomWidth: 1,
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,
-    },
-    trailing: { alignItems: "flex-end", gap: 2, marginLeft: "auto" },
-    badges: {
-      maxWidth: 130,
-      flexDirection: "row",
-      flexWrap: "wrap",
-      alignItems: "center",
-      justifyContent: "flex-end",
-      gap: 4,
     },
   });

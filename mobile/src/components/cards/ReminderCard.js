@@ -2,13 +2,11 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../locales/i18n";
 import { TEMPLATE_ICONS } from "../../styles/icons";
-import { sizes, spacing } from "../../styles/tokens";
-import AppText from "../common/AppText";
+import { sizes } from "../../styles/tokens";
 import Button from "../common/Button";
-import IconTile from "../common/IconTile";
 import Surface from "../common/Surface";
 import SyncBadge from "../common/SyncBadge";
-import Touchable from "../common/Touchable";
+import CardRow from "./CardRow";
 import DueBadge from "./DueBadge";
 
 const STATE_TONES = { overdue: "error", today: "warning", upcoming: "brand", paused: "neutral" };
@@ -36,21 +34,18 @@ function ReminderCard({ reminder, state, today, unitName, actions, hasButtons = 
 
   return (
     <Surface>
-      <Touchable onPress={() => actions.open(reminder)} style={styles.header}>
-        <IconTile icon={TEMPLATE_ICONS[template]} tone={STATE_TONES[state]} />
-        <View style={styles.titles}>
-          <View style={styles.titleRow}>
-            <AppText variant="rowTitle" numberOfLines={3} style={styles.title}>
-              {title}
-            </AppText>
-            <DueBadge state={state} nextDue={nextDue} today={today} tone={STATE_TONES[state]} />
-            {syncState === "failed" && <SyncBadge syncState={syncState} />}
-          </View>
-          <AppText variant="caption" color="textSecondary">
-            {t(unitName ? "reminders.unitEvery" : "reminders.every", { unitName, interval })}
-          </AppText>
-        </View>
-      </Touchable>
+      <CardRow
+        icon={TEMPLATE_ICONS[template]}
+        tone={STATE_TONES[state]}
+        title={title}
+        titleTrailing={
+          <DueBadge state={state} nextDue={nextDue} today={today} tone={STATE_TONES[state]} />
+        }
+        subtitle={t(unitName ? "reminders.unitEvery" : "reminders.every", { unitName, interval })}
+        onPress={() => actions.open(reminder)}
+      >
+        {syncState === "failed" && <SyncBadge syncState={syncState} />}
+      </CardRow>
       {hasButtons && (
         <View style={styles.buttons}>
           {state === "paused" ? (
@@ -75,10 +70,6 @@ function ReminderCard({ reminder, state, today, unitName, actions, hasButtons = 
 export default memo(ReminderCard);
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
-  titles: { flex: 1, gap: 1 },
-  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 4 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   // The small padding fits three buttons in one row at 320 points; wider screens add to it.
   mainButton: { flexGrow: 3, paddingHorizontal: 6 },

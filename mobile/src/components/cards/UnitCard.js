@@ -9,9 +9,11 @@ import { t } from "../../locales/i18n";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
 import Divider from "../common/Divider";
+import FadeIn from "../common/FadeIn";
 import IconCaption from "../common/IconCaption";
 import ListRow from "../common/ListRow";
 import Surface from "../common/Surface";
+import SyncBadge from "../common/SyncBadge";
 import TrailingAmount from "../common/TrailingAmount";
 
 function UnitCard({ unit, yearCents, openCount, nextReminder, today, onPress }) {
@@ -27,30 +29,33 @@ function UnitCard({ unit, yearCents, openCount, nextReminder, today, onPress }) 
     : t("unitCard.noReminders");
 
   return (
-    <Surface onPress={() => onPress(unit)}>
-      <ListRow
-        initials={getUnitInitials(unit.name)}
-        title={unit.name}
-        subtitle={getAddressLine(unit)}
-        trailing={<TrailingAmount cents={yearCents} caption={t("unitCard.thisYear")} />}
-      />
-      <Divider />
-      <View style={styles.footer}>
-        <IconCaption
-          icon="alarm-outline"
-          text={reminderText}
-          color={reminderColor}
-          style={styles.reminder}
+    <FadeIn offsetY={8}>
+      <Surface onPress={() => onPress(unit)}>
+        <ListRow
+          initials={getUnitInitials(unit.name)}
+          title={unit.name}
+          subtitle={getAddressLine(unit)}
+          trailing={<TrailingAmount cents={yearCents} caption={t("unitCard.thisYear")} />}
         />
-        {openCount > 0 ? (
-          <Badge label={t("unitCard.openCount", { count: openCount })} tone="warning" />
-        ) : (
-          <AppText variant="caption" color="textSecondary">
-            {t("unitCard.noneOpen")}
-          </AppText>
-        )}
-      </View>
-    </Surface>
+        <Divider />
+        <View style={styles.footer}>
+          <IconCaption
+            icon="alarm-outline"
+            text={reminderText}
+            color={reminderColor}
+            style={styles.reminder}
+          />
+          {openCount > 0 ? (
+            <Badge label={t("unitCard.openCount", { count: openCount })} tone="warning" />
+          ) : (
+            <AppText variant="caption" color="textSecondary">
+              {t("unitCard.noneOpen")}
+            </AppText>
+          )}
+          {unit.syncState === "failed" && <SyncBadge syncState="failed" />}
+        </View>
+      </Surface>
+    </FadeIn>
   );
 }
 

@@ -37,11 +37,19 @@ export default function SpendLineChart({ monthlyTotals }) {
     .map((month) => `${formatMonth(month.monthKey, "monthYear")} ${formatCents(month.totalCents)}`)
     .join(", ");
 
+  if (!months) {
+    return (
+      <AppText variant="captionStrong" color="onBrand">
+        {t("spendChart.empty")}
+      </AppText>
+    );
+  }
+
   return (
     <View
       accessible
       role="img"
-      aria-label={months ? t("spendChart.description", { months }) : t("spendChart.empty")}
+      aria-label={t("spendChart.description", { months })}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width={width} height={HEIGHT}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-/** The badges at the bottom of a SummaryPanel. */
+/** The badges at the bottom of a SummaryPanel or card. */
 export default function BadgeRow({ children }) {
   return <View style={styles.row}>{children}</View>;
 }

@@ -1,11 +1,17 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useStyles } from "../../context/PaletteContext";
-import { radius, sizes } from "../../styles/tokens";
+import { radius, sizes, spacing } from "../../styles/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
-/** `role` is "radio" or "checkbox" for a choice, and "button" for an action. */
+const MAX_WIDTH = 250;
+
+/**
+ * `role` is "radio" or "checkbox" for a choice, and "button" for an action.
+ * A selected chip has a check mark, so that the selection does not rest on color.
+ */
 export default function Chip({
   label,
   icon,
@@ -17,17 +23,26 @@ export default function Chip({
 }) {
   const styles = useStyles(createStyles);
   const color = isSelected ? "onBrand" : "textPrimary";
+  const leadingIcon = isSelected ? "checkmark" : icon;
+  const isLargeText = useIsLargeText();
+  const contentWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const maxWidth = isLargeText ? contentWidth : MAX_WIDTH;
 
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === "button" ? undefined : isSelected}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isSelected && styles.selected, { maxWidth }, style]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+      {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={isLargeText ? 4 : 2}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -40,15 +55,16 @@ const createStyles = (palette) =>
     chip: {
       minHeight: sizes.touchTarget,
       minWidth: sizes.touchTarget,
-      maxWidth: 250,
+      flexShrink: 1,
       flexDirection: "row",
       alignItems: "center",
       justifyContent: "center",
-      gap: 6,
+      gap: 5,
       paddingHorizontal: 14,
-      borderRadius: radius.full,
+      paddingVertical: 2,
+      borderRadius: radius.button,
       borderWidth: 1,
-      borderColor: palette.divider,
+      borderColor: palette.buttonOutline,
       backgroundColor: palette.surface,
     },
     selected: { borderColor: palette.brandFill, backgroundColor: palette.brandFill },

@@ -28,7 +28,7 @@ export default function ChipRow({ isWrapped = false, scrollRef, children, ...vie
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  row: { flexDirection: "row", gap: 8 },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
   wrapped: { flexWrap: "wrap" },
   scrolled: { paddingHorizontal: spacing.gutter },
 });

@@ -46,10 +46,12 @@ const createStyles = (palette) =>
     dialog: {
       flexShrink: 1,
       width: "88%",
-      maxWidth: 360,
+      maxWidth: 326,
       alignSelf: "center",
       marginBottom: 56,
       borderRadius: radius.sheet,
+      borderWidth: 1,
+      borderColor: palette.buttonOutline,
       overflow: "hidden",
       backgroundColor: palette.surface,
     },

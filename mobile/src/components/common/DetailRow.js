@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { sizes } from "../../styles/tokens";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
 /** A label and its value on one line; the value moves below the label when both do not fit. */
 export default function DetailRow({
@@ -13,6 +14,7 @@ export default function DetailRow({
   onPress,
   children,
 }) {
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -21,7 +23,7 @@ export default function DetailRow({
         <AppText
           variant={isEmphasized ? "rowTitle" : "body"}
           color={labelColor}
-          style={styles.label}
+          style={[styles.label, isLargeText && styles.unbrokenLabel]}
         >
           {label}
         </AppText>
@@ -42,6 +44,7 @@ export default function DetailRow({
 const styles = StyleSheet.create({
   touchable: { minHeight: sizes.touchTarget, justifyContent: "center", gap: 3, paddingVertical: 6 },
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: "45%" },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: "36%" },
+  unbrokenLabel: { flexBasis: "auto" },
   value: { maxWidth: "100%" },
 });

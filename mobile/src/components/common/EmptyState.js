@@ -1,11 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../styles/tokens";
 import AppText from "./AppText";
+import { useIsLargeText } from "./useIsLargeText";
 
 /** `illustration` is an element from components/illustrations; `children` are the next steps. */
 export default function EmptyState({ illustration, title, message, children }) {
+  const paddingHorizontal = useIsLargeText() ? 0 : spacing.gutter;
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingHorizontal }]}>
       {illustration}
       <AppText role="heading" variant={illustration ? "heading" : "section"} style={styles.text}>
         {title}
@@ -24,7 +27,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 10,
-    paddingHorizontal: spacing.gutter,
     paddingVertical: 24,
   },
   text: { maxWidth: "100%", textAlign: "center" },

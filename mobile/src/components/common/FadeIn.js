@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-
-const DURATION_MS = 180;
+import { ANIMATION_DURATION_MS } from "../../styles/tokens";
 
 /** Fades in on mount from `offsetY` below. withTiming honours the reduced-motion setting. */
 export default function FadeIn({ offsetY = 0, style, ...viewProps }) {
@@ -12,7 +11,7 @@ export default function FadeIn({ offsetY = 0, style, ...viewProps }) {
   }));
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: DURATION_MS }));
+    progress.set(withTiming(1, { duration: ANIMATION_DURATION_MS }));
   }, [progress]);
 
   return <Animated.View style={[style, animatedStyle]} {...viewProps} />;

@@ -21,5 +21,5 @@ export default function IconCaption({ icon, text, color = "textSecondary", numbe
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 6 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

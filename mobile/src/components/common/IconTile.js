@@ -13,7 +13,11 @@ export default function IconTile({ icon, initials, tone = "brand" }) {
       {icon ? (
         <Icon name={icon} color={foreground} />
       ) : (
-        <AppText variant="bodyStrong" color={foreground} allowFontScaling={false}>
+        <AppText
+          variant={initials.length > 2 ? "badge" : "bodyStrong"}
+          color={foreground}
+          allowFontScaling={false}
+        >
           {initials}
         </AppText>
       )}

@@ -20,7 +20,7 @@ export default function ListRow({ icon, initials, tone, title, subtitle, trailin
         <IconTile icon={icon} initials={initials} tone={tone} />
       )}
       <View style={styles.content}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, isLargeText && styles.wideTitles]}>
           <AppText
             variant="rowTitle"
             color={tone === "error" ? "errorForeground" : "textPrimary"}
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
+  wideTitles: { flexBasis: "70%" },
 });

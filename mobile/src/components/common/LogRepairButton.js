@@ -23,6 +23,7 @@ const createStyles = (palette) =>
     button: {
       position: "absolute",
       right: spacing.gutter,
+      paddingHorizontal: 20,
       boxShadow: `0 8px 18px ${palette.floatingShadow}`,
     },
   });

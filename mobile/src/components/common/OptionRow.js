@@ -7,7 +7,13 @@ export default function OptionRow({ isSelected, ...listRowProps }) {
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      trailing={isSelected && <Icon name="checkmark-circle" size={24} />}
+      trailing={
+        <Icon
+          name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+          size={24}
+          color={isSelected ? "brandForeground" : "fieldOutline"}
+        />
+      }
       {...listRowProps}
     />
   );

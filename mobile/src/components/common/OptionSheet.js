@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import OptionRow from "./OptionRow";
 import Sheet from "./Sheet";
 
-/** A sheet that picks one of `options` ({value, label, detail?, icon?}) and then closes. */
+/** Picks one of `options` ({value, label, detail?, icon?, initials?}) and then closes. */
 export default function OptionSheet({ title, options, value, onSelect, onClose }) {
   function selectOption(option) {
     onSelect(option.value);
@@ -17,6 +17,7 @@ export default function OptionSheet({ title, options, value, onSelect, onClose }
             key={String(option.value)}
             isSelected={option.value === value}
             icon={option.icon}
+            initials={option.initials}
             title={option.label}
             subtitle={option.detail}
             onPress={() => selectOption(option)}

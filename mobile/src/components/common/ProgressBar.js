@@ -1,12 +1,16 @@
 import { clamp } from "es-toolkit";
 import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useStyles } from "../../context/PaletteContext";
-import { radius } from "../../styles/tokens";
+import { ANIMATION_DURATION_MS, radius } from "../../styles/tokens";
 
 /** Shows `fraction` (0 to 1). Without a `label` it is decorative, as in a bar list. */
 export default function ProgressBar({ fraction, label }) {
   const styles = useStyles(createStyles);
   const percent = clamp(fraction, 0, 1) * 100;
+  const fillStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${percent}%`, { duration: ANIMATION_DURATION_MS }),
+  }));
   const accessibilityProps = label
     ? {
         accessible: true,
@@ -20,7 +24,7 @@ export default function ProgressBar({ fraction, label }) {
 
   return (
     <View style={styles.track} {...accessibilityProps}>
-      {percent > 0 && <View style={[styles.fill, { width: `${percent}%` }]} />}
+      {percent > 0 && <Animated.View style={[styles.fill, fillStyle]} />}
     </View>
   );
 }

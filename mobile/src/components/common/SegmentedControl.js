@@ -4,6 +4,8 @@ import { radius, sizes } from "../../styles/tokens";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
+const PILL_INSET = 4;
+
 /** Switches between the views of one screen. `options` are {value, label}. */
 export default function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles(createStyles);
@@ -19,11 +21,13 @@ export default function SegmentedControl({ options, value, onChange }) {
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={styles.segment}
           >
-            <AppText variant="label" color={isSelected ? "brandForeground" : "textSecondary"}>
-              {option.label}
-            </AppText>
+            <View style={[styles.pill, isSelected && styles.selected]}>
+              <AppText variant="label" color={isSelected ? "brandForeground" : "textSecondary"}>
+                {option.label}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}
@@ -39,15 +43,15 @@ const createStyles = (palette) =>
       borderRadius: radius.tile,
       backgroundColor: palette.brandTint,
     },
-    segment: {
+    segment: { flexGrow: 1, minHeight: sizes.touchTarget, padding: PILL_INSET },
+    pill: {
       flexGrow: 1,
-      minHeight: sizes.touchTarget,
       alignItems: "center",
       justifyContent: "center",
-      paddingHorizontal: 6,
-      borderRadius: radius.tile,
-      borderWidth: 4,
+      paddingHorizontal: 5,
+      borderRadius: radius.tile - PILL_INSET,
+      borderWidth: 1,
       borderColor: palette.brandTint,
     },
-    selected: { backgroundColor: palette.surface },
+    selected: { borderColor: palette.fieldOutline, backgroundColor: palette.surface },
   });

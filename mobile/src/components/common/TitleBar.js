@@ -4,8 +4,11 @@ import { t } from "../../locales/i18n";
 import { sizes, spacing } from "../../styles/tokens";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
+import { useIsLargeText } from "./useIsLargeText";
 
 const LEADING_ICONS = { back: "chevron-back", close: "close" };
+// The bar does not scroll, so larger text would take the space of the content below it.
+const MAX_FONT_SCALE = 1.25;
 
 /**
  * `leading` is "back" or "close"; without it the bar has the large title of a tab.
@@ -13,6 +16,7 @@ const LEADING_ICONS = { back: "chevron-back", close: "close" };
  */
 export default function TitleBar({ title, subtitle, leading, content, children }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.bar}>
@@ -26,12 +30,22 @@ export default function TitleBar({ title, subtitle, leading, content, children }
       <View style={styles.titles}>
         {content}
         {Boolean(title) && (
-          <AppText role="heading" variant={leading ? "section" : "screenTitle"} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={leading ? "section" : "screenTitle"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={isLargeText ? 2 : 1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

@@ -1,13 +1,11 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "../../context/PaletteContext";
-import { radius, sizes, spacing } from "../../styles/tokens";
-import AppText from "./AppText";
+import { radius, spacing } from "../../styles/tokens";
 import FadeIn from "./FadeIn";
-import Icon from "./Icon";
-import Touchable from "./Touchable";
+import MessageRow from "./MessageRow";
 import { useAnnouncement } from "./useAnnouncement";
 
 const SHORT_DURATION_MS = 2500;
@@ -37,19 +35,14 @@ export default function Toast({ toast, onDismiss }) {
   return (
     <KeyboardStickyView pointerEvents="box-none" style={[styles.container, { bottom }]}>
       <FadeIn offsetY={12} pointerEvents={action ? "auto" : "none"} style={styles.toast}>
-        <Icon name={isError ? "alert-circle" : "checkmark-circle"} color="onBrand" />
-        <View style={styles.content}>
-          <AppText role="alert" variant="label" color="onBrand" style={styles.message}>
-            {message}
-          </AppText>
-          {action && (
-            <Touchable aria-label={action.label} onPress={handleAction} style={styles.action}>
-              <AppText variant="label" color="brandSoft">
-                {action.label}
-              </AppText>
-            </Touchable>
-          )}
-        </View>
+        <MessageRow
+          icon={isError ? "alert-circle" : "checkmark-circle"}
+          message={message}
+          color="onBrand"
+          isAlert
+          action={action && { label: action.label, onPress: handleAction }}
+          actionColor="brandSoft"
+        />
       </FadeIn>
     </KeyboardStickyView>
   );
@@ -57,29 +50,10 @@ export default function Toast({ toast, onDismiss }) {
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    container: {
-      position: "absolute",
-      left: spacing.gutter,
-      right: spacing.gutter,
-      alignItems: "center",
-    },
+    container: { position: "absolute", left: spacing.gutter, right: spacing.gutter },
     toast: {
-      maxWidth: "100%",
-      flexDirection: "row",
-      alignItems: "center",
-      gap: 10,
-      paddingHorizontal: 16,
-      paddingVertical: 4,
       borderRadius: radius.field,
       backgroundColor: palette.toastSurface,
+      boxShadow: `0 6px 16px ${palette.shadow}`,
     },
-    content: {
-      flexShrink: 1,
-      flexDirection: "row",
-      flexWrap: "wrap",
-      alignItems: "center",
-      columnGap: 16,
-    },
-    message: { flexShrink: 1, paddingVertical: 10 },
-    action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
   });

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../context/useFormat";
 import AppText from "./AppText";
+import { useIsLargeText } from "./useIsLargeText";
 
 /** An amount with an optional caption, for the `trailing` prop of a ListRow. */
 export default function TrailingAmount({ cents, caption }) {
   const { formatCents } = useFormat();
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.container}>
+    <View style={isLargeText ? styles.line : styles.column}>
       <AppText variant="rowTitle" isTabular>
         {formatCents(cents)}
       </AppText>
@@ -20,5 +23,12 @@ export default function TrailingAmount({ cents, caption }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: "flex-end", marginLeft: "auto" },
+  column: { alignItems: "flex-end", marginLeft: "auto" },
+  line: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: 8,
+  },
 });

@@ -2,6 +2,7 @@ import { xor } from "es-toolkit";
 import { useCallback, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { useWindowDimensions } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useDevice } from "../../context/DeviceContext";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
@@ -29,6 +30,7 @@ export default function ChipField({
 }) {
   const { haptics } = useDevice();
   const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const {
     field: { value, onChange },
     fieldState: { error },
@@ -40,8 +42,11 @@ export default function ChipField({
   const scrollToSelection = useCallback(() => {
     const chipEnd = chipEndsRef.current.get(value);
     if (chipEnd === undefined) return;
-    scrollRef.current?.scrollTo({ x: Math.max(0, chipEnd + TRAILING_SPACE - windowWidth) });
-  }, [value, windowWidth]);
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, chipEnd + TRAILING_SPACE - windowWidth),
+      animated: !isMotionReduced,
+    });
+  }, [value, windowWidth, isMotionReduced]);
 
   useEffect(scrollToSelection, [scrollToSelection]);
 

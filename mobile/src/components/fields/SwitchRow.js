@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useStyles } from "../../context/PaletteContext";
-import { radius } from "../../styles/tokens";
+import { ANIMATION_DURATION_MS, radius } from "../../styles/tokens";
 import ListRow from "../common/ListRow";
 
 const THUMB_TRAVEL = 20;
@@ -10,7 +10,9 @@ const THUMB_TRAVEL = 20;
 export default function SwitchRow({ label, hint, icon, value, onChange, disabled }) {
   const styles = useStyles(createStyles);
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 140 }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) },
+    ],
   }));
 
   return (

@@ -19,6 +19,7 @@ export default function TextField({ control, name, label, hint, onNext, ...textB
       <TextBox
         ref={ref}
         label={label}
+        accessibilityHint={error?.message}
         value={value}
         isInvalid={Boolean(error)}
         onChangeText={onChange}

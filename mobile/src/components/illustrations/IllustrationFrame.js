@@ -4,11 +4,17 @@ import { usePalette } from "../../context/PaletteContext";
 
 // Leaves room on a short screen for the text and buttons below.
 const MAX_WINDOW_HEIGHT_SHARE = 0.26;
+const FULL_SIZE = 220;
+// A smaller illustration shares its screen with other content, and is omitted below this height.
+const MIN_SHARED_WINDOW_HEIGHT = 640;
 
 /** The tinted disc behind every illustration. `children` draw in a 220 × 200 view box. */
-export default function IllustrationFrame({ size = 220, children }) {
+export default function IllustrationFrame({ size = FULL_SIZE, children }) {
   const palette = usePalette();
-  const width = Math.min(size, useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE);
+  const windowHeight = useWindowDimensions().height;
+  if (size < FULL_SIZE && windowHeight < MIN_SHARED_WINDOW_HEIGHT) return null;
+
+  const width = Math.min(size, windowHeight * MAX_WINDOW_HEIGHT_SHARE);
   return (
     <View aria-hidden>
       <Svg width={width} height={(width * 200) / 220} viewBox="0 0 220 200">

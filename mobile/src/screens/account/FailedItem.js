@@ -26,10 +26,12 @@ export default function FailedItem({ item: { collection, row, code, isOrphan } }
   const name =
     row.title ??
     row.name ??
-    [t(`failedItem.kind.${row.kind}`), recordTitle ?? row.fileName].filter(Boolean).join(" · ");
+    [t(`attachments.kind.${row.kind}`), recordTitle ?? row.fileName].filter(Boolean).join(" · ");
   const reason = isOrphan
     ? t(`failedItem.orphan.${collection === "attachments" ? "record" : "unit"}`)
     : t([`failedItem.reason.${code}`, "failedItem.reason.unknown"]);
+  const resolveLabel = t(isOrphan ? "failedItem.move" : "common.retry");
+  const discardLabel = t("discard.confirm");
 
   async function confirmDiscard() {
     const isConfirmed = await confirm({
@@ -37,7 +39,7 @@ export default function FailedItem({ item: { collection, row, code, isOrphan } }
       message: t(
         row.isOnServer && !isOrphan ? "failedItem.discardEdit" : "failedItem.discardOnlyCopy",
       ),
-      confirmLabel: t("discard.confirm"),
+      confirmLabel: discardLabel,
       isDestructive: true,
     });
     if (isConfirmed) await save(() => discardItem(collection, row.id));
@@ -50,17 +52,19 @@ export default function FailedItem({ item: { collection, row, code, isOrphan } }
 
   return (
     <Surface>
-      <ListRow icon={COLLECTION_ICONS[collection]} tone="warning" title={name} subtitle={reason} />
+      <ListRow icon={COLLECTION_ICONS[collection]} title={name} subtitle={reason} />
       <View style={styles.actions}>
         <Button
-          label={t(isOrphan ? "failedItem.move" : "common.retry")}
+          label={resolveLabel}
+          aria-label={`${resolveLabel}: ${name}`}
           variant="secondary"
           isCompact
           onPress={resolveItem}
           style={styles.action}
         />
         <Button
-          label={t("discard.confirm")}
+          label={discardLabel}
+          aria-label={`${discardLabel}: ${name}`}
           variant="danger"
           isCompact
           onPress={confirmDiscard}

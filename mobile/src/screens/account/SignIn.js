@@ -58,7 +58,9 @@ export default function SignIn({ navigation }) {
       >
         <SignInHeadline />
         <View style={[styles.form, { paddingBottom: insets.bottom + spacing.gutter }]}>
-          {signOutReason && <Notice tone="brand" message={t(`signIn.reason.${signOutReason}`)} />}
+          {signOutReason && (
+            <Notice tone="brand" message={t(`signIn.reason.${signOutReason}`)} isAnnounced />
+          )}
           <TextField
             control={control}
             name="email"

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import IconCaption from "../../components/common/IconCaption";
 import Notice from "../../components/common/Notice";
 import { useAppStore } from "../../context/StoreContext";
@@ -8,6 +8,7 @@ import { selectFailedItems } from "../../store/selectors";
 /** The top of a tab: a quiet line while offline or downloading, and a notice for failed items. */
 export default function SyncNotices() {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { isOnline, isFirstDownload, downloadedRowCount } = useAppStore(
     (state) => state.syncStatus,
   );
@@ -25,10 +26,9 @@ export default function SyncNotices() {
       {failedCount > 0 && (
         <Notice
           message={t("syncNotice.failed", { count: failedCount })}
-          action={{
-            label: t("syncNotice.review"),
-            onPress: () => navigation.navigate("SyncStatus"),
-          }}
+          tone="error"
+          isAnnounced={isFocused}
+          onPress={() => navigation.navigate("SyncStatus")}
         />
       )}
     </>

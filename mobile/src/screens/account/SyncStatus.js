@@ -1,11 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
-import { StyleSheet, View } from "react-native";
-import AppText from "../../components/common/AppText";
+import { StyleSheet } from "react-native";
 import BottomBar from "../../components/common/BottomBar";
 import Button from "../../components/common/Button";
+import EmptyState from "../../components/common/EmptyState";
+import FadeIn from "../../components/common/FadeIn";
+import PullToRefresh from "../../components/common/PullToRefresh";
 import Screen from "../../components/common/Screen";
 import Surface from "../../components/common/Surface";
 import TitleBar from "../../components/common/TitleBar";
+import CloudIllustration from "../../components/illustrations/CloudIllustration";
 import { useAppStore } from "../../context/StoreContext";
 import { t } from "../../locales/i18n";
 import { selectFailedItems } from "../../store/selectors";
@@ -25,16 +28,24 @@ export default function SyncStatus() {
         data={failedItems}
         keyExtractor={(item) => item.row.id}
         renderItem={({ item }) => (
-          <View style={styles.card}>
+          <FadeIn style={styles.card}>
             <FailedItem item={item} />
-          </View>
+          </FadeIn>
         )}
         ListHeaderComponent={
           <Surface style={styles.card}>
             <SyncSummaryRow />
-            <AppText color="textSecondary">{t("syncStatus.explanation")}</AppText>
           </Surface>
         }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<CloudIllustration size={150} />}
+            title={t("syncStatus.explanationTitle")}
+            message={t("syncStatus.explanation")}
+          />
+        }
+        contentContainerStyle={styles.content}
+        refreshControl={<PullToRefresh onRefresh={syncNow} />}
       />
       <BottomBar>
         <Button
@@ -49,5 +60,6 @@ export default function SyncStatus() {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.gutter, marginBottom: spacing.gap },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  card: { marginBottom: spacing.gap },
 });

@@ -10,7 +10,7 @@ function describeSync(failedCount, unsentCount) {
   if (failedCount > 0) {
     return {
       icon: "alert-circle-outline",
-      tone: "warning",
+      tone: "error",
       title: t("syncNotice.failed", { count: failedCount }),
     };
   }

@@ -19,6 +19,9 @@ export default function ContactCard({ contractor, onEdit }) {
       {Boolean(phone) && <IconCaption icon="call-outline" text={phone} />}
       {Boolean(email) && <IconCaption icon="mail-outline" text={email} />}
       {Boolean(notes) && <AppText selectable>{notes}</AppText>}
+      {actions.length === 0 && (
+        <AppText color="textSecondary">{t("contractorDetail.noContact")}</AppText>
+      )}
       <View style={styles.actions}>
         {actions.map(([action, url]) => (
           <Button

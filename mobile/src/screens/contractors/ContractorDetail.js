@@ -100,8 +100,8 @@ export default function ContractorDetail({ navigation, route }) {
         }
         empty={
           <EmptyState
-            title={t("contractorDetail.noJobsTitle")}
-            message={t("contractorDetail.noJobsMessage")}
+            title={t("timeline.emptyTitle")}
+            message={t("contractorDetail.emptyMessage")}
           />
         }
       />

@@ -5,6 +5,8 @@ import ContractorCard from "../../components/cards/ContractorCard";
 import BottomBar from "../../components/common/BottomBar";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
+import FadeIn from "../../components/common/FadeIn";
+import PullToRefresh from "../../components/common/PullToRefresh";
 import Screen from "../../components/common/Screen";
 import ScrollScreen from "../../components/common/ScrollScreen";
 import TitleBar from "../../components/common/TitleBar";
@@ -14,10 +16,12 @@ import { sumCentsBy } from "../../domain/totals";
 import { t } from "../../locales/i18n";
 import { selectContractors, selectRecords } from "../../store/selectors";
 import { spacing } from "../../styles/tokens";
+import FirstDownloadFallback from "../account/FirstDownloadFallback";
 
 export default function Contractors({ navigation }) {
   const contractors = useAppStore(selectContractors);
   const records = useAppStore(selectRecords);
+  const syncNow = useAppStore((state) => state.syncNow);
   const totals = useMemo(() => sumCentsBy(records, (record) => record.contractorId), [records]);
 
   const openContractor = useCallback(
@@ -36,26 +40,29 @@ export default function Contractors({ navigation }) {
 
   if (contractors.length === 0) {
     return (
-      <ScrollScreen titleBar={titleBar}>
-        <EmptyState
-          illustration={<ToolboxIllustration />}
-          title={t("contractors.emptyTitle")}
-          message={t("contractors.emptyMessage")}
-        >
-          {addButton}
-        </EmptyState>
+      <ScrollScreen titleBar={titleBar} onRefresh={syncNow}>
+        <FirstDownloadFallback>
+          <EmptyState
+            illustration={<ToolboxIllustration />}
+            title={t("contractors.emptyTitle")}
+            message={t("contractors.emptyMessage")}
+          >
+            {addButton}
+          </EmptyState>
+        </FirstDownloadFallback>
       </ScrollScreen>
     );
   }
 
   function renderContractor({ item: contractor }) {
     return (
-      <ContractorCard
-        contractor={contractor}
-        totalCents={totals.get(contractor.id) ?? 0}
-        onPress={openContractor}
-        style={styles.card}
-      />
+      <FadeIn style={styles.card}>
+        <ContractorCard
+          contractor={contractor}
+          totalCents={totals.get(contractor.id) ?? 0}
+          onPress={openContractor}
+        />
+      </FadeIn>
     );
   }
 
@@ -66,6 +73,7 @@ export default function Contractors({ navigation }) {
         data={contractors}
         renderItem={renderContractor}
         keyExtractor={(contractor) => contractor.id}
+        refreshControl={<PullToRefresh onRefresh={syncNow} />}
         maintainVisibleContentPosition={{ disabled: true }}
       />
       <BottomBar>{addButton}</BottomBar>

@@ -27,12 +27,7 @@ export default function ExportControls({ label, createFile, request, blockingNot
           }}
         />
         {file.omissions.some(({ reason }) => reason === "unavailable") && (
-          <Button
-            label={t("export.tryAgain")}
-            variant="secondary"
-            isCompact
-            onPress={startExport}
-          />
+          <Button label={t("common.retry")} variant="secondary" isCompact onPress={startExport} />
         )}
         <Button
           label={t("export.shareAnyway")}
@@ -49,7 +44,11 @@ export default function ExportControls({ label, createFile, request, blockingNot
   if (status === "ready") {
     return (
       <>
-        <Notice tone="success" message={t("export.ready", { fileName: file.fileName })} />
+        <Notice
+          tone="success"
+          message={t("export.ready", { fileName: file.fileName })}
+          isAnnounced
+        />
         <Button
           label={t("export.shareAgain")}
           icon="share-outline"
@@ -63,7 +62,7 @@ export default function ExportControls({ label, createFile, request, blockingNot
     <>
       {status === "running" && <ExportProgress progress={progress} onCancel={cancelExport} />}
       {status === "failed" && <Notice tone="error" message={t("export.failed")} />}
-      {status === "idle" && blockingNotice && <Notice {...blockingNotice} />}
+      {status === "idle" && blockingNotice && <Notice {...blockingNotice} isAnnounced />}
       <Button
         label={label}
         icon="share-outline"

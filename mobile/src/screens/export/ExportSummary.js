@@ -14,7 +14,7 @@ export default function ExportSummary({ label, headline, detail, files }) {
   return (
     <>
       <SummaryPanel>
-        <AppText variant="captionStrong" color="onBrandSecondary">
+        <AppText variant="captionStrong" color="onBrand">
           {label}
         </AppText>
         <PanelAmount>{headline}</PanelAmount>

@@ -37,7 +37,7 @@ export default function ImportResult({ task, onStop, onContinue, onUndone }) {
               fraction={writtenCount / totalCount}
               label={t("importing.writing.title")}
             />
-            <Button variant="text" label={t("common.cancel")} onPress={onStop} />
+            <Button variant="secondary" label={t("common.cancel")} onPress={onStop} />
           </>
         )}
         {status === "finished" && (

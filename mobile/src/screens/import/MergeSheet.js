@@ -38,7 +38,7 @@ export default function MergeSheet({ collection, summary, summaries, onSelect, o
 
   return (
     <OptionSheet
-      title={source.name}
+      title={t(`importing.${collection}.mergeTitle`, { name: source.name })}
       options={options}
       value={target?.key ?? NO_TARGET_KEY}
       onSelect={onSelect}

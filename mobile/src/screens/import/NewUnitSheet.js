@@ -9,7 +9,7 @@ import { MAX_UNIT_NAME_LENGTH } from "../../domain/limits";
 import { t } from "../../locales/i18n";
 
 const schema = z.object({
-  name: createRequiredTextSchema(MAX_UNIT_NAME_LENGTH, t("importing.newUnit.nameRequired")),
+  name: createRequiredTextSchema(MAX_UNIT_NAME_LENGTH, t("unitForm.nameRequired")),
 });
 
 /** Asks for the name of a unit, which is created only when the import runs. */
@@ -30,6 +30,7 @@ export default function NewUnitSheet({ onSubmit, onClose }) {
         control={control}
         name="name"
         label={t("importing.newUnit.name")}
+        placeholder={t("unitForm.namePlaceholder")}
         autoFocus
         autoCapitalize="words"
         returnKeyType="done"

@@ -55,7 +55,6 @@ export default function AddAttachmentSheet({ recordId, kind, onClose }) {
       {SOURCES_BY_KIND[kind].map((source) => (
         <ListRow
           key={source}
-          aria-label={t(`attachments.source.${source}`)}
           aria-busy={source === busySource}
           icon={SOURCE_ICONS[source]}
           title={t(`attachments.source.${source}`)}

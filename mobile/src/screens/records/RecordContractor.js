@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import IconButton from "../../components/common/IconButton";
 import ListRow from "../../components/common/ListRow";
 import { useOpenUrl } from "../../context/useOpenUrl";
@@ -8,13 +8,9 @@ import { getInitials } from "../../domain/initials";
 import { t } from "../../locales/i18n";
 import { spacing } from "../../styles/tokens";
 
-// Above this scale the name needs the room.
-const MAX_FONT_SCALE_WITH_INITIALS = 1.4;
-
 export default function RecordContractor({ contractor }) {
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
-  const { fontScale } = useWindowDimensions();
   const { id, name, trade } = contractor;
   const callUrl = getContactUrls(contractor).call;
 
@@ -22,7 +18,7 @@ export default function RecordContractor({ contractor }) {
     <View style={styles.row}>
       <View style={styles.contractor}>
         <ListRow
-          initials={fontScale <= MAX_FONT_SCALE_WITH_INITIALS && getInitials(name)}
+          initials={getInitials(name)}
           title={name}
           subtitle={trade ?? t("recordDetail.contractor")}
           trailing={callUrl ? false : undefined}

@@ -1,4 +1,3 @@
-import { StyleSheet } from "react-native";
 import AppText from "../../components/common/AppText";
 import Badge from "../../components/common/Badge";
 import BadgeRow from "../../components/common/BadgeRow";
@@ -87,7 +86,7 @@ export default function RecordDetail({ navigation, route }) {
         <AppText variant="captionStrong" color="onBrand">
           {`${unitName} · ${formatFullDate(record.date)}`}
         </AppText>
-        <AppText role="heading" variant="heading" color="onBrand" style={styles.title}>
+        <AppText role="heading" variant="heading" color="onBrand">
           {record.title}
         </AppText>
         <PanelAmount>{amount}</PanelAmount>
@@ -103,7 +102,3 @@ export default function RecordDetail({ navigation, route }) {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { fontSize: 22, lineHeight: 28, marginTop: 2 },
-});

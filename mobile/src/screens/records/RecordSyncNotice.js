@@ -1,3 +1,4 @@
+import IconCaption from "../../components/common/IconCaption";
 import Notice from "../../components/common/Notice";
 import { useAppStore } from "../../context/StoreContext";
 import { useSave } from "../../context/useSave";
@@ -12,9 +13,7 @@ export default function RecordSyncNotice({ record, attachments }) {
   const syncState = getRecordSyncState(record, attachments);
 
   if (syncState === "pending" && !isOnline) {
-    return (
-      <Notice tone="neutral" icon="cloud-offline-outline" message={t("recordDetail.offline")} />
-    );
+    return <IconCaption icon="cloud-offline-outline" text={t("recordDetail.offline")} />;
   }
   if (syncState !== "failed") return null;
 

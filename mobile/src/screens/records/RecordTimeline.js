@@ -75,7 +75,7 @@ export default function RecordTimeline({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom }}
     />
   );
 }

@@ -12,13 +12,13 @@ import { formatNotifyHour, NOTIFY_HOURS } from "../../domain/notifyHour";
 import { t } from "../../locales/i18n";
 
 // Three columns, and fewer with large text.
-const COLUMN_WIDTH_PERCENT = 31;
+const COLUMN_WIDTH_PERCENT = 30;
 
 export default function NotifyHourField({ control }) {
   const { field } = useController({ control, name: "notifyHour" });
   const { languageTag } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const minWidth = `${COLUMN_WIDTH_PERCENT * clamp(useWindowDimensions().fontScale, 1, 2)}%`;
+  const flexBasis = `${COLUMN_WIDTH_PERCENT * clamp(useWindowDimensions().fontScale, 1, 2)}%`;
   const label = t("reminders.alertTime");
 
   function selectHour(hour) {
@@ -44,7 +44,7 @@ export default function NotifyHourField({ control }) {
                 label={formatNotifyHour(hour, languageTag)}
                 isSelected={hour === field.value}
                 onPress={() => selectHour(hour)}
-                style={[styles.chip, { minWidth }]}
+                style={[styles.chip, { flexBasis }]}
               />
             ))}
           </ChipRow>
@@ -55,5 +55,5 @@ export default function NotifyHourField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: 6 },
+  chip: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: 2 },
 });

@@ -42,7 +42,11 @@ export default function ReminderDetail({ route }) {
       titleBar={
         <TitleBar leading="back">
           {state !== "paused" && <IconButton icon="pause-outline" {...getActionProps("pause")} />}
-          <IconButton icon="create-outline" {...getActionProps("edit")} />
+          <IconButton
+            icon="create-outline"
+            {...getActionProps("edit")}
+            label={t("reminderForm.editTitle")}
+          />
         </TitleBar>
       }
       footer={!unit.archived && buttons}

@@ -3,9 +3,9 @@ import { useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import Button from "../../components/common/Button";
 import FormScreen from "../../components/common/FormScreen";
-import IconButton from "../../components/common/IconButton";
+import ListRow from "../../components/common/ListRow";
 import MissingItem from "../../components/common/MissingItem";
-import Surface from "../../components/common/Surface";
+import RowList from "../../components/common/RowList";
 import TitleBar from "../../components/common/TitleBar";
 import { useFormExit } from "../../components/common/useFormExit";
 import ChipField from "../../components/fields/ChipField";
@@ -95,17 +95,7 @@ export default function ReminderForm({ navigation, route }) {
     <FormScreen
       scrollRef={scrollRef}
       titleBar={
-        <TitleBar leading="close" title={t(`reminderForm.${isNew ? "newTitle" : "editTitle"}`)}>
-          {!isNew && (
-            <IconButton
-              icon="trash-outline"
-              tone="error"
-              label={t("reminderForm.delete")}
-              disabled={isExiting}
-              onPress={deleteReminder}
-            />
-          )}
-        </TitleBar>
+        <TitleBar leading="close" title={t(isNew ? "reminders.add" : "reminderForm.editTitle")} />
       }
       footer={
         <Button
@@ -137,14 +127,22 @@ export default function ReminderForm({ navigation, route }) {
       />
       <ScheduleFields control={control} setValue={setValue} isNew={isNew} />
       {!isNew && (
-        <Surface>
+        <RowList>
           <SwitchField
             control={control}
             name="isPaused"
+            icon="pause-outline"
             label={t("reminderForm.pause")}
             hint={t("reminderForm.pauseHint")}
           />
-        </Surface>
+          <ListRow
+            icon="trash-outline"
+            tone="error"
+            title={t("reminderForm.delete")}
+            disabled={isExiting}
+            onPress={deleteReminder}
+          />
+        </RowList>
       )}
     </FormScreen>
   );

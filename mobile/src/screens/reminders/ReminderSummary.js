@@ -19,7 +19,7 @@ export default function ReminderSummary({ reminder, state, today, unitName }) {
   return (
     <>
       <SummaryPanel>
-        <AppText variant="captionStrong" color="onBrandSecondary">
+        <AppText variant="captionStrong" color="onBrand">
           {unitName}
         </AppText>
         <AppText role="heading" variant="heading" color="onBrand">

@@ -35,7 +35,6 @@ export default function ReminderUnitsField({ control, setValue, units, isNew }) 
           <Chip
             role="checkbox"
             label={t("reminderForm.allUnits")}
-            icon="checkmark-done"
             isSelected={areAllSelected}
             onPress={toggleAllUnits}
           />

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import FadeIn from "../../components/common/FadeIn";
 import IconButton from "../../components/common/IconButton";
 import PullToRefresh from "../../components/common/PullToRefresh";
 import Screen from "../../components/common/Screen";
@@ -39,9 +40,9 @@ export default function Reminders({ navigation }) {
   function renderItem({ item }) {
     const unitName = units.get(item.reminder?.unitId)?.name;
     return (
-      <View style={styles.item}>
+      <FadeIn style={styles.item}>
         <ReminderListItem item={item} today={today} unitName={unitName} actions={actions} />
-      </View>
+      </FadeIn>
     );
   }
 

@@ -29,7 +29,9 @@ export default function UnitReminders({ unitId }) {
       label={t("reminders.add")}
       icon="add"
       variant="secondary"
+      isCompact
       onPress={() => navigation.navigate("ReminderForm", { unitId })}
+      style={{ alignSelf: reminders.length > 0 ? "flex-start" : "center" }}
     />
   );
 

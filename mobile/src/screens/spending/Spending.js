@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
 import IconButton from "../../components/common/IconButton";
@@ -13,6 +14,7 @@ import { getYear } from "../../domain/calendarDate";
 import { getYearBounds, summarizeYear } from "../../domain/spendingSummary";
 import { t } from "../../locales/i18n";
 import { selectActiveUnits, selectRecords } from "../../store/selectors";
+import FirstDownloadFallback from "../account/FirstDownloadFallback";
 import SyncNotices from "../account/SyncNotices";
 import SpendingBreakdown from "./SpendingBreakdown";
 import TaxSummary from "./TaxSummary";
@@ -34,17 +36,19 @@ export default function Spending({ navigation }) {
     return (
       <ScrollScreen titleBar={<TitleBar title={t("tabs.Spending")} />} onRefresh={syncNow}>
         <SyncNotices />
-        <EmptyState
-          illustration={<ChartIllustration />}
-          title={t("spending.emptyTitle")}
-          message={t("spending.emptyMessage")}
-        >
-          <Button
-            label={t(hasUnits ? "common.logRepair" : "units.add")}
-            icon="add"
-            onPress={() => navigation.navigate(hasUnits ? "QuickLog" : "UnitForm")}
-          />
-        </EmptyState>
+        <FirstDownloadFallback>
+          <EmptyState
+            illustration={<ChartIllustration />}
+            title={t("spending.emptyTitle")}
+            message={t(hasUnits ? "spending.emptyMessage" : "spending.noUnitsMessage")}
+          >
+            <Button
+              label={t(hasUnits ? "common.logRepair" : "units.add")}
+              icon="add"
+              onPress={() => navigation.navigate(hasUnits ? "QuickLog" : "UnitForm")}
+            />
+          </EmptyState>
+        </FirstDownloadFallback>
       </ScrollScreen>
     );
   }
@@ -73,12 +77,12 @@ export default function Spending({ navigation }) {
         year={year}
         {...yearBounds}
         totalCents={summary.totalCents}
-        changeCents={summary.changeCents}
+        changeCents={summary.records.length > 0 ? summary.changeCents : null}
         onChangeYear={setSelectedYear}
       />
       {summary.records.length > 0 ? (
         <>
-          <Surface>
+          <Surface style={styles.taxCard}>
             <SwitchRow
               label={t("taxSummary.title")}
               value={showsTaxSummary}
@@ -106,3 +110,7 @@ export default function Spending({ navigation }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  taxCard: { gap: 6, paddingVertical: 6 },
+});

@@ -5,6 +5,7 @@ import AppText from "../../components/common/AppText";
 import Button from "../../components/common/Button";
 import DetailRow from "../../components/common/DetailRow";
 import Divider from "../../components/common/Divider";
+import FadeIn from "../../components/common/FadeIn";
 import Notice from "../../components/common/Notice";
 import { useAppStore } from "../../context/StoreContext";
 import { useFormat } from "../../context/useFormat";
@@ -13,6 +14,7 @@ import { EXPENSE_TYPES } from "../../domain/recordOptions";
 import { summarizeTax } from "../../domain/taxSummary";
 import { t } from "../../locales/i18n";
 import { selectAttachmentsByRecord } from "../../store/selectors";
+import { spacing } from "../../styles/tokens";
 
 export default function TaxSummary({ year, records }) {
   const navigation = useNavigation();
@@ -45,7 +47,7 @@ export default function TaxSummary({ year, records }) {
   }
 
   return (
-    <>
+    <FadeIn style={styles.container}>
       <View>
         <Divider />
         {expenseTypes.map((type) => (
@@ -75,20 +77,18 @@ export default function TaxSummary({ year, records }) {
         <Notice
           icon="receipt-outline"
           message={t("taxSummary.missingReceipts", { count: missingReceiptCount })}
-          action={{
-            label: t("taxSummary.review"),
-            onPress: () => navigation.navigate("MissingReceipts", { year }),
-          }}
+          onPress={() => navigation.navigate("MissingReceipts", { year })}
         />
       )}
       <Button
         label={t("taxSummary.export")}
         onPress={() => navigation.navigate("Export", { year, withAppendix: true })}
       />
-    </>
+    </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: spacing.gap, paddingBottom: 10 },
   total: { gap: 2 },
 });

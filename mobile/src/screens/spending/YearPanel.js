@@ -1,9 +1,11 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/common/AppText";
 import Icon from "../../components/common/Icon";
 import PanelAmount from "../../components/common/PanelAmount";
 import SummaryPanel from "../../components/common/SummaryPanel";
 import Touchable from "../../components/common/Touchable";
+import { useAnnouncement } from "../../components/common/useAnnouncement";
 import { useStyles } from "../../context/PaletteContext";
 import { useFormat } from "../../context/useFormat";
 import { t } from "../../locales/i18n";
@@ -21,6 +23,13 @@ export default function YearPanel({
 }) {
   const styles = useStyles(createStyles);
   const { formatCents } = useFormat();
+  const [hasChangedYear, setHasChangedYear] = useState(false);
+  useAnnouncement(hasChangedYear && `${year}: ${formatCents(totalCents)}`);
+
+  function changeYear(yearOffset) {
+    setHasChangedYear(true);
+    onChangeYear(year + yearOffset);
+  }
 
   return (
     <SummaryPanel>
@@ -32,7 +41,7 @@ export default function YearPanel({
           <Touchable
             aria-label={t("spending.previousYear")}
             disabled={year <= firstYear}
-            onPress={() => onChangeYear(year - 1)}
+            onPress={() => changeYear(-1)}
             style={styles.step}
           >
             <Icon name="chevron-back" size={18} color="onBrand" />
@@ -43,7 +52,7 @@ export default function YearPanel({
           <Touchable
             aria-label={t("spending.nextYear")}
             disabled={year >= lastYear}
-            onPress={() => onChangeYear(year + 1)}
+            onPress={() => changeYear(1)}
             style={styles.step}
           >
             <Icon name="chevron-forward" size={18} color="onBrand" />

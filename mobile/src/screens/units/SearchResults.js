@@ -1,4 +1,5 @@
 import { memo, useDeferredValue, useMemo } from "react";
+import { View } from "react-native";
 import RecordTotalPanel from "../../components/cards/RecordTotalPanel";
 import EmptyState from "../../components/common/EmptyState";
 import SearchIllustration from "../../components/illustrations/SearchIllustration";
@@ -7,6 +8,7 @@ import { useAppStore } from "../../context/StoreContext";
 import { buildSearchIndex, searchRecords } from "../../domain/search";
 import { t } from "../../locales/i18n";
 import { selectRecords } from "../../store/selectors";
+import FirstDownloadFallback from "../account/FirstDownloadFallback";
 import RecordTimeline from "../records/RecordTimeline";
 
 const NO_RECORDS = [];
@@ -33,11 +35,16 @@ function SearchResults({ query }) {
       showsUnit
       header={results.length > 0 && <RecordTotalPanel records={results} />}
       empty={
-        <EmptyState
-          illustration={<SearchIllustration size={150} />}
-          title={t(query ? "search.noMatchTitle" : "search.promptTitle")}
-          message={t(query ? "search.noMatchMessage" : "search.promptMessage")}
-        />
+        // The View keeps the message at the top, clear of the keyboard.
+        <View>
+          <FirstDownloadFallback illustrationSize={150}>
+            <EmptyState
+              illustration={<SearchIllustration size={150} />}
+              title={t(query ? "search.noMatchTitle" : "search.promptTitle")}
+              message={t(query ? "search.noMatchMessage" : "search.promptMessage")}
+            />
+          </FirstDownloadFallback>
+        </View>
       }
     />
   );

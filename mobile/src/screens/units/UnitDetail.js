@@ -16,6 +16,7 @@ import { filterByFields } from "../../domain/timeline";
 import { getAddressLine } from "../../domain/unitAddress";
 import { t } from "../../locales/i18n";
 import { selectRecordsByUnit } from "../../store/selectors";
+import FirstDownloadFallback from "../account/FirstDownloadFallback";
 import RecordTimeline from "../records/RecordTimeline";
 import UnitReminders from "../reminders/UnitReminders";
 import TimelineFilters from "./TimelineFilters";
@@ -58,11 +59,13 @@ export default function UnitDetail({ navigation, route }) {
 
   const emptyTimeline =
     records.length === 0 ? (
-      <EmptyState
-        illustration={<ToolboxIllustration size={150} />}
-        title={t("timeline.emptyTitle")}
-        message={t("timeline.emptyMessage")}
-      />
+      <FirstDownloadFallback illustrationSize={150}>
+        <EmptyState
+          illustration={<ToolboxIllustration size={150} />}
+          title={t("timeline.emptyTitle")}
+          message={t("timeline.emptyMessage")}
+        />
+      </FirstDownloadFallback>
     ) : (
       <EmptyState title={t("timeline.noMatchTitle")} message={t("timeline.noMatchMessage")}>
         <Button

@@ -31,7 +31,9 @@ export default function UnitProblems({ unit, records }) {
       </Surface>
       <SectionHeading title={t("unitProblems.repeatTitle")} />
       {problems.length === 0 && (
-        <AppText color="textSecondary">{t("unitProblems.noRepeats")}</AppText>
+        <Surface>
+          <AppText color="textSecondary">{t("unitProblems.noRepeats")}</AppText>
+        </Surface>
       )}
       {problems.map((problem) => (
         <RepeatProblemCard

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { unzipSync } from "fflate";
 import { createSignedInStore } from "../../support/createSignedInStore";
-import { pressControl, renderApp } from "../../support/renderApp";
+import { pressControl, pressTab, renderApp } from "../../support/renderApp";
 import { addAttachment, addRecord, addUnit } from "../../support/sampleRows";
 
 // Today is 15 January 2027.
@@ -22,7 +22,7 @@ async function renderSyncedApp(phone) {
 
 async function openExport(phone) {
   await renderSyncedApp(phone);
-  await pressControl("Spending", "tab");
+  await pressTab("Spending");
   await pressControl("Export");
 }
 
@@ -70,7 +70,7 @@ test("starts with the appendix off", async () => {
 
 test("opens from the Tax summary with its year and the appendix", async () => {
   await renderSyncedApp(await createPhone());
-  await pressControl("Spending", "tab");
+  await pressTab("Spending");
   await pressControl("Tax summary", "switch");
 
   await pressControl("Export for my accountant");

@@ -240,7 +240,7 @@ describe("editing", () => {
     phone = await createPhoneWithUnits(THREE_UNITS);
     record = await addRecord(phone.store, phone.unit, { costCents: 8550, category: "other" });
     await openRecordDetail(phone);
-    await pressControl("Edit record");
+    await pressControl("Edit repair");
     await enterText(TITLE_LABEL, "Leaking sink");
   });
 
@@ -275,7 +275,7 @@ describe("editing", () => {
   test("saves the text and photo as a new record after another phone deletes it", async () => {
     await takePicture();
     await changeOnOtherPhone(phone, (state) => state.deleteRow("records", record.id));
-    await screen.findByText(/This record has been deleted/);
+    await screen.findByText(/This repair has been deleted/);
     await pressControl("Save repair");
 
     const [{ id, title }] = listRows(phone, "records");

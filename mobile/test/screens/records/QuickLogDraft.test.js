@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { MAX_UPLOAD_BYTES } from "../../../src/domain/limits";
 import { listDrafts } from "../../../src/domain/recordDrafts";
-import { enterText, pressControl } from "../../support/renderApp";
+import { enterText, pressControl, pressTab } from "../../support/renderApp";
 import { addRecord } from "../../support/sampleRows";
 import {
   changeOnOtherPhone,
@@ -42,7 +42,7 @@ describe("attachments", () => {
   test("the camera takes a photo and a receipt in one visit", async () => {
     await pressControl("Camera");
     await pressControl("Take picture");
-    await pressControl("Receipt", "tab");
+    await pressTab("Receipt");
     await pressControl("Take picture");
 
     expect(screen.getByText("1 photo and 1 receipt added")).toBeOnTheScreen();
@@ -181,13 +181,13 @@ describe("the draft of an edit", () => {
   beforeEach(async () => {
     record = await addRecord(phone.store, phone.unit);
     await openRecordDetail(phone);
-    await pressControl("Edit record");
+    await pressControl("Edit repair");
     await takePicture();
     phone = await restartApp(phone);
   });
 
   test("adds its photo to the same record after termination", async () => {
-    await pressControl(/Finish editing your record/);
+    await pressControl(/Finish editing your repair/);
     await pressControl("Save changes");
 
     expect(listRows(phone, "attachments")).toMatchObject([{ recordId: record.id }]);

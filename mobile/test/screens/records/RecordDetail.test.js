@@ -63,7 +63,7 @@ describe("Record Detail", () => {
   });
 
   test("deletes the record after a confirmation with its amount and counts", async () => {
-    await pressControl("Delete record");
+    await pressControl("Delete repair");
     await screen.findByText(/This \$85.50 record .* along with 1 photo\./);
     await pressControl("Delete");
 
@@ -73,7 +73,7 @@ describe("Record Detail", () => {
   test("says when another phone deleted the record", async () => {
     await changeOnOtherPhone(phone, (state) => state.deleteRow("records", record.id));
 
-    expect(screen.getByRole("heading", { name: "This record is gone" })).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "This repair is gone" })).toBeOnTheScreen();
   });
 
   test("adds a receipt from the camera", async () => {

@@ -5,6 +5,7 @@ import OptionSheet from "../../../components/common/OptionSheet";
 import ChipField from "../../../components/fields/ChipField";
 import TextField from "../../../components/fields/TextField";
 import { useAppStore } from "../../../context/StoreContext";
+import { getInitials } from "../../../domain/initials";
 import { NEW_CONTRACTOR_ID } from "../../../domain/recordForm";
 import { findContractorByName, sortContractorsByLastJob } from "../../../domain/recordSuggestions";
 import { t } from "../../../locales/i18n";
@@ -12,7 +13,12 @@ import { selectContractors, selectRecords } from "../../../store/selectors";
 
 const MAX_CHIP_COUNT = 8;
 
-const toOption = ({ id, name, trade }) => ({ value: id, label: name, detail: trade });
+const toOption = ({ id, name, trade }) => ({
+  value: id,
+  label: name,
+  detail: trade,
+  initials: getInitials(name),
+});
 
 /** Chips for the contractors used last, a sheet for the rest, and a name field for a new one. */
 export default function ContractorField({ form: { control, setValue } }) {

@@ -85,7 +85,9 @@ export default function RecordForm({ draftForm, isRestored, onStartOver }) {
       }
       footer={
         <>
-          {initialRecord && !isEditing && <Notice message={t("quickLog.recordDeleted")} />}
+          {initialRecord && !isEditing && (
+            <Notice message={t("quickLog.recordDeleted")} isAnnounced />
+          )}
           <Button
             label={t(isEditing ? "quickLog.saveChanges" : "quickLog.saveNew")}
             disabled={isExiting || picker.busySource !== null}

@@ -21,7 +21,7 @@ export default function UnitField({ control, units, onShowSplit }) {
         <ChipRow isWrapped>
           <Chip
             label={t("common.unitCount", { count })}
-            icon="git-branch-outline"
+            trailingIcon="chevron-down"
             isSelected
             onPress={onShowSplit}
           />
@@ -33,7 +33,7 @@ export default function UnitField({ control, units, onShowSplit }) {
   const isUnavailable = unitId !== null && !units.some((unit) => unit.id === unitId);
   return (
     <>
-      {isUnavailable && <Notice message={t("quickLog.unitUnavailable")} />}
+      {isUnavailable && <Notice message={t("quickLog.unitUnavailable")} isAnnounced />}
       <ChipField
         control={control}
         name="unitId"
@@ -42,7 +42,7 @@ export default function UnitField({ control, units, onShowSplit }) {
         leading={
           (isUnavailable || units.length === 0) && (
             <Chip
-              label={t("quickLog.addUnit")}
+              label={t("units.add")}
               icon="add"
               onPress={() => navigation.navigate("UnitForm")}
             />
