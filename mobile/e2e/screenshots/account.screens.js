@@ -1,8 +1,9 @@
-import { test } from "./support/test";
-
-const LARGE_TEXT = { textScale: 2, height: 1400 };
+import { expireSession } from "../support/failureStates";
+import { getButton } from "../support/recordSteps";
+import { LARGE_TEXT, test } from "./support/test";
 
 test("sign in", async ({ page, phone, capture }) => {
+  await getButton(page, "Continue with Google").waitFor();
   await capture("account/sign-in");
   await capture("account/sign-in-large-text", LARGE_TEXT);
   await page.getByRole("textbox", { name: "Email" }).fill("sam@example.com");
@@ -16,9 +17,10 @@ test("sign in", async ({ page, phone, capture }) => {
   await page.getByRole("textbox", { name: "Code" }).fill("123456");
   await page.getByRole("alert").waitFor();
   await capture("account/code-wrong");
+  await capture("account/code-large-text", { textScale: 2 });
 });
 
-test("settings", async ({ phone, capture }) => {
+test("settings", async ({ page, phone, capture }) => {
   await phone.signIn();
   await phone.loadSampleData();
   await phone.tapButton("Settings");
@@ -29,29 +31,43 @@ test("settings", async ({ phone, capture }) => {
   await phone.tapButton("Close");
   await phone.tapButton(/Currency/);
   await capture("account/currency");
+  await page.getByRole("radio", { name: "Euro", exact: true }).click();
+  await capture("account/currency-dialog");
+  await phone.tapButton("Cancel");
+  await page.getByRole("textbox").fill("zebra");
+  await capture("account/currency-no-match");
   await phone.tapButton("Back");
   await phone.tapButton("Delete account");
   await capture("account/delete");
   await phone.tapButton("Delete my account");
   await capture("account/delete-dialog");
+  await phone.setOnline(false);
+  await phone.tapButton("Delete for good");
+  await capture("account/delete-offline");
+  await capture("account/delete-large-text", LARGE_TEXT);
+  await phone.setOnline(true);
+  await phone.tapButton("Delete my account");
+  await phone.tapButton("Delete for good");
+  await getButton(page, "Continue with Google").waitFor();
+  await capture("account/sign-in-account-deleted");
 });
 
-test("a repair whose unit was deleted on another phone", async ({ phone, openPhone, capture }) => {
-  const secondPhone = await openPhone();
-  const email = await phone.signIn();
-  const unit = await phone.saveRow("units", { name: "Unit 2B" });
-  await phone.saveRow("units", { name: "Garden Cottage" });
-  await phone.waitForSync();
+test("sign out", async ({ phone, capture }) => {
+  await phone.signIn();
+  await phone.tapButton("Settings");
+  await phone.tapButton("Sign out");
+  await capture("account/sign-out-dialog");
+  await phone.tapButton("Cancel");
   await phone.setOnline(false);
-  await phone.saveRow("records", { unitId: unit.id, title: "Leaking faucet", date: "2026-12-01" });
-  await secondPhone.signIn(email);
-  await secondPhone.callAction("deleteRow", "units", unit.id);
-  await secondPhone.waitForSync();
-  await phone.setOnline(true);
-  await phone.callAction("syncNow");
-  await capture("account/failed-notice");
-  await phone.tapButton("Review");
-  await capture("account/sync-failed");
-  await phone.tapButton("Move");
-  await capture("account/move");
+  await phone.saveRow("units", { name: "Unit 2B" });
+  await phone.tapButton("Sign out");
+  await capture("account/sign-out-unsent-dialog");
+  await capture("account/sign-out-dialog-large-text", { textScale: 2 });
+});
+
+test("an expired session", async ({ phone, capture }) => {
+  await phone.signIn();
+  await expireSession(phone);
+  await getButton(phone.page, "Continue with Google").waitFor();
+  await capture("account/sign-in-expired");
 });

@@ -1,7 +1,5 @@
-import path from "node:path";
+import { LOCKED_PDF_PATH } from "../support/paths";
 import { expect, test } from "./support/test";
-
-const LOCKED_PDF_PATH = path.join(__dirname, "../../test/export/fixtures/password-required.pdf");
 
 test.beforeEach(async ({ phone }) => {
   await phone.setClock("2026-12-14T10:00");

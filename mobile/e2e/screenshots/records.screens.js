@@ -1,3 +1,4 @@
+import { respondWithError } from "../support/failureStates";
 import { PORTRAIT_JPEG_PATH, SMALL_JPEG_PATH } from "../support/paths";
 import { getButton, INVOICE, openRecord } from "../support/recordSteps";
 import { expect, test } from "./support/test";
@@ -12,6 +13,9 @@ test.describe("with sample data", () => {
   test("Quick Log and the camera", async ({ page, phone, capture }) => {
     await getButton(page, "Log repair").click();
     await capture("records/quick-log-empty");
+    await getButton(page, "Date: Today").click();
+    await capture("records/date-sheet");
+    await getButton(page, "Done").click();
 
     await getButton(page, "Leaking faucet").click();
     await page.getByLabel("Cost").fill("85.50");
@@ -66,9 +70,9 @@ test.describe("with sample data", () => {
     await phone.setPermission("camera", "denied");
     await getButton(page, "Add receipt").click();
     await capture("records/add-receipt");
-    await getButton(page, "Camera").click();
+    await getButton(page, /^Camera/).click();
     await capture("records/add-receipt-denied");
-    await phone.chooseFiles(getButton(page, "PDF"), [INVOICE]);
+    await phone.chooseFiles(getButton(page, /^PDF/), [INVOICE]);
     await expect(page.getByText("Receipt added")).toBeVisible();
     await expect(page.getByText("Receipt added")).toBeHidden();
     await capture("records/record-detail-offline", { height: 1000 });
@@ -78,15 +82,18 @@ test.describe("with sample data", () => {
     await capture("records/viewer-large-text", { textScale: 2 });
     await getButton(page, "Next").click();
     await capture("records/viewer-pdf");
+    await getButton(page, "Delete receipt").click();
+    await capture("records/viewer-delete");
+    await getButton(page, "Cancel").click();
     await getButton(page, "Close").click();
 
-    await getButton(page, "Delete record").click();
+    await getButton(page, "Delete repair").click();
     await capture("records/record-delete");
   });
 
   test("a record deleted on another phone", async ({ page, phone, capture }) => {
     await openRecord(page, "Unit 2B", "Furnace rattles");
-    await getButton(page, "Edit record").click();
+    await getButton(page, "Edit repair").click();
     await capture("records/quick-log-edit", { height: 1500 });
 
     const records = await phone.getAppState("records");
@@ -119,11 +126,7 @@ test.describe("with sample data", () => {
 test("the longest record, with a failed upload", async ({ page, phone, capture }) => {
   await phone.signIn();
   await page.route("**/records/*/attachments", (route) =>
-    route.fulfill({
-      status: 413,
-      headers: { "Access-Control-Allow-Origin": "*" },
-      json: { code: "too_large", message: "The upload is too large" },
-    }),
+    respondWithError(route, 413, "too_large"),
   );
   const unit = await phone.saveRow("units", { name: "Upper floor ".repeat(5).trim() });
   const contractor = await phone.saveRow("contractors", { name: "Northside ".repeat(20).trim() });

@@ -1,15 +1,13 @@
-import { expect, test } from "./support/test";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-const openRemindersTab = (page) => page.getByRole("tab", { name: "Reminders" }).click();
+import { getButton } from "../support/recordSteps";
+import { expect, LARGE_TEXT, test } from "./support/test";
 
 test.beforeEach(async ({ phone }) => {
   await phone.setClock("2026-12-14T10:00");
   await phone.signIn();
 });
 
-test("reminders: empty", async ({ page, phone, capture }) => {
-  await openRemindersTab(page);
+test("reminders: empty", async ({ phone, capture }) => {
+  await phone.tapTab("Reminders");
   await capture("reminders/no-units");
 
   await phone.saveRow("units", { name: "Unit 2B" });
@@ -19,7 +17,7 @@ test("reminders: empty", async ({ page, phone, capture }) => {
 test("reminders: list", async ({ page, phone, capture }) => {
   await phone.loadSampleData();
   await phone.setPermission("notifications", "denied");
-  await openRemindersTab(page);
+  await phone.tapTab("Reminders");
   await capture("reminders/alerts-off");
 
   await phone.setPermission("notifications", "granted");
@@ -36,7 +34,7 @@ test("reminders: list", async ({ page, phone, capture }) => {
 
 test("reminders: form", async ({ page, phone, capture }) => {
   await phone.loadSampleData();
-  await openRemindersTab(page);
+  await phone.tapTab("Reminders");
   await getButton(page, "Add reminder").click();
   await page.getByRole("checkbox", { name: "All units" }).click();
   await capture("reminders/form");
@@ -70,7 +68,7 @@ test("reminders: detail, done and edit", async ({ page, phone, capture }) => {
     costCents: 2400,
   });
   await phone.saveRow("reminders", { id: reminder.id, lastDoneAt: "2026-09-10" });
-  await openRemindersTab(page);
+  await phone.tapTab("Reminders");
   await getButton(page, /^Air filter/).click();
   await capture("reminders/detail");
 
@@ -78,7 +76,7 @@ test("reminders: detail, done and edit", async ({ page, phone, capture }) => {
   await capture("reminders/done");
   await getButton(page, "Close").click();
 
-  await getButton(page, "Edit").click();
+  await getButton(page, "Edit reminder").click();
   await capture("reminders/form-edit");
   await getButton(page, "Delete reminder").click();
   await capture("reminders/delete");
@@ -121,7 +119,7 @@ test("reminders: longest text", async ({ page, phone, capture }) => {
     intervalCount: 365,
     nextDue: "2020-01-01",
   });
-  await openRemindersTab(page);
+  await phone.tapTab("Reminders");
   await capture("reminders/long-text");
   await getButton(page, /^Flush/).click();
   await capture("reminders/detail-long-text");
@@ -129,13 +127,13 @@ test("reminders: longest text", async ({ page, phone, capture }) => {
 
 test("reminders: 200% text", async ({ page, phone, capture }) => {
   await phone.loadSampleData();
-  await openRemindersTab(page);
-  await capture("reminders/large-text", { textScale: 2 });
+  await phone.tapTab("Reminders");
+  await capture("reminders/large-text", LARGE_TEXT);
   await getButton(page, /^Lock battery/).click();
-  await capture("reminders/detail-large-text", { textScale: 2 });
+  await capture("reminders/detail-large-text", LARGE_TEXT);
   await getButton(page, "Done").click();
-  await capture("reminders/done-large-text", { textScale: 2 });
+  await capture("reminders/done-large-text", LARGE_TEXT);
   await getButton(page, "Close").click();
-  await getButton(page, "Edit").click();
-  await capture("reminders/form-large-text", { textScale: 2 });
+  await getButton(page, "Edit reminder").click();
+  await capture("reminders/form-large-text", LARGE_TEXT);
 });

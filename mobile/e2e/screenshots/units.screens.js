@@ -1,6 +1,4 @@
-import { test } from "./support/test";
-
-const LARGE_TEXT = { textScale: 2, height: 1400 };
+import { LARGE_TEXT, test } from "./support/test";
 
 test.beforeEach(async ({ phone }) => {
   await phone.setClock("2026-12-14T10:00");
@@ -21,7 +19,7 @@ test("a new account", async ({ page, phone, capture }) => {
   await capture("units/offline");
   await phone.tapButton(/Unit 2B/);
   await capture("units/detail-empty");
-  await page.getByRole("tab", { name: "Problems" }).click();
+  await phone.tapTab("Problems");
   await capture("units/problems-empty");
   await phone.callAction("deleteRow", "units", (await phone.getAppState("units"))[0].id);
   await capture("units/deleted-elsewhere");
@@ -36,13 +34,16 @@ test("units with a history", async ({ page, phone, capture }) => {
   await capture("units/detail-large-text", LARGE_TEXT);
   await phone.tapButton("Category");
   await capture("units/category-sheet");
+  await capture("units/category-sheet-large-text", { textScale: 2 });
   await page.getByRole("radio", { name: "Structural" }).click();
   await page.getByRole("radio", { name: "Open" }).click();
   await capture("units/filtered-to-nothing");
-  await page.getByRole("tab", { name: "Problems" }).click();
+  await phone.tapTab("Problems");
   await capture("units/problems");
+  await capture("units/problems-large-text", LARGE_TEXT);
   await phone.tapButton("Edit unit");
   await capture("units/form-edit");
+  await capture("units/form-large-text", LARGE_TEXT);
   await phone.tapButton("Delete unit");
   await capture("units/delete-dialog");
   await phone.tapButton("Archive instead");
@@ -58,6 +59,7 @@ test("search", async ({ page, phone, capture }) => {
   await capture("units/search-empty");
   await page.getByRole("textbox").fill("alder");
   await capture("units/search-results");
+  await capture("units/search-large-text", LARGE_TEXT);
   await page.getByRole("textbox").fill("zebra");
   await capture("units/search-no-match");
 });
@@ -89,7 +91,7 @@ test("the longest text and amount", async ({ page, phone, capture }) => {
   await phone.tapButton(/Wolfe/);
   await capture("contractors/detail-longest");
   await phone.restart();
-  await page.getByRole("tab", { name: "Spending" }).click();
+  await phone.tapTab("Spending");
   await page.getByRole("switch").click();
   await capture("spending/longest");
 });

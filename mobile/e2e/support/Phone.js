@@ -90,10 +90,15 @@ export class Phone {
     return code;
   }
 
-  /** Signs in through the store, by default as a new user, and syncs. Returns the email address. */
-  async signIn(email = createEmail()) {
+  /** Signs in through the store without waiting for the first download. */
+  async startSession(email = createEmail()) {
     await this.callAction("requestSignInCode", email);
     await this.callAction("verifySignInCode", email, await this.fetchSignInCode(email));
+  }
+
+  /** Signs in through the store, by default as a new user, and syncs. Returns the email address. */
+  async signIn(email = createEmail()) {
+    await this.startSession(email);
     await this.waitForSync();
     return email;
   }
@@ -145,6 +150,11 @@ export class Phone {
   /** Taps the button whose whole name is `name`, or whose name matches a regular expression. */
   tapButton(name) {
     return this.page.getByRole("button", { name, exact: true }).click();
+  }
+
+  /** Taps the tab whose name contains `name`. */
+  tapTab(name) {
+    return this.page.getByRole("tab", { name }).click();
   }
 
   /** Taps `button`, and gives the picker `files`: paths or `{name, mimeType, buffer}` objects. */

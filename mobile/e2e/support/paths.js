@@ -7,3 +7,8 @@ export const PORTRAIT_JPEG_PATH = path.join(__dirname, "fixtures/portrait-orient
 
 /** 800 x 600, with no EXIF. */
 export const SMALL_JPEG_PATH = path.join(__dirname, "fixtures/small-800x600.jpg");
+
+export const LOCKED_PDF_PATH = path.join(
+  ROOT_DIRECTORY,
+  "mobile/test/export/fixtures/password-required.pdf",
+);

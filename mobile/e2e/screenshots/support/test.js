@@ -2,36 +2,30 @@ import path from "node:path";
 import { ROOT_DIRECTORY } from "../../support/paths";
 import { test as baseTest } from "../../support/test";
 import { REGULAR_VIEWPORT, SMALL_VIEWPORT } from "../../support/viewports";
+import { waitForStableLayout } from "../../support/waitForStableLayout";
 import { emulateTextScale } from "./emulateTextScale";
 
 export { expect } from "../../support/test";
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 
-/** Runs in the page. Resolves after a few frames with no DOM change, or at a frame limit. */
-async function waitForStableLayout() {
-  const STABLE_FRAME_COUNT = 8;
-  const MAX_FRAME_COUNT = 120;
+// The banner belongs to the operating system, not to the app.
+const HIDDEN_BANNER_STYLE = ".alert-banner { display: none !important; }";
+// The last variant is the page's default, so a test continues with it.
+const VARIANTS = [
+  { viewport: SMALL_VIEWPORT, colorScheme: "light" },
+  { viewport: SMALL_VIEWPORT, colorScheme: "dark" },
+  { viewport: REGULAR_VIEWPORT, colorScheme: "dark" },
+  { viewport: REGULAR_VIEWPORT, colorScheme: "light" },
+];
 
-  await document.fonts.ready;
-  let stableFrameCount = 0;
-  const observer = new MutationObserver(() => (stableFrameCount = 0));
-  observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-  for (let frame = 0; frame < MAX_FRAME_COUNT && stableFrameCount < STABLE_FRAME_COUNT; frame++) {
-    await new Promise(requestAnimationFrame);
-    stableFrameCount += 1;
-  }
-  observer.disconnect();
-}
+/** The options of `capture` for a screen at the system's 200% text size. */
+export const LARGE_TEXT = { textScale: 2, height: 1400 };
 
-async function applyVariant(phone, { viewport, colorScheme, textScale }) {
-  const { page } = phone;
+async function setTextScale(phone, textScale) {
   await phone.callControl("setFontScale", textScale);
-  await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(waitForStableLayout);
-  await page.evaluate(emulateTextScale, textScale);
-  await page.evaluate(waitForStableLayout);
+  await waitForStableLayout(phone.page);
+  await phone.page.evaluate(emulateTextScale, textScale);
 }
 
 export const test = baseTest.extend({
@@ -42,17 +36,19 @@ export const test = baseTest.extend({
    */
   async capture({ page, phone }, provide) {
     await provide(async (name, { height, textScale = 1 } = {}) => {
-      for (const size of [REGULAR_VIEWPORT, SMALL_VIEWPORT]) {
-        for (const colorScheme of ["light", "dark"]) {
-          const viewport = { width: size.width, height: height ?? size.height };
-          await applyVariant(phone, { viewport, colorScheme, textScale });
-          await page.screenshot({
-            path: path.join(OUTPUT_DIRECTORY, `${name}.${size.width}.${colorScheme}.png`),
-            animations: "disabled",
-          });
-        }
+      for (const { viewport, colorScheme } of VARIANTS) {
+        await page.setViewportSize({ width: viewport.width, height: height ?? viewport.height });
+        await page.emulateMedia({ colorScheme });
+        if (textScale !== 1) await setTextScale(phone, textScale);
+        await waitForStableLayout(page);
+        await page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, `${name}.${viewport.width}.${colorScheme}.png`),
+          animations: "disabled",
+          style: HIDDEN_BANNER_STYLE,
+        });
       }
-      await applyVariant(phone, { viewport: REGULAR_VIEWPORT, colorScheme: "light", textScale: 1 });
+      await page.setViewportSize(REGULAR_VIEWPORT);
+      if (textScale !== 1) await setTextScale(phone, 1);
     });
   },
 });
