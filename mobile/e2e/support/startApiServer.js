@@ -1,8 +1,8 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
+import { withTimeout } from "es-toolkit";
 import getPort from "get-port";
-import waitOn from "wait-on";
 import { ROOT_DIRECTORY } from "./paths";
 
 const START_TIMEOUT_MS = 120_000;
@@ -23,8 +23,12 @@ export async function startApiServer({ previewUrl, storageEnv }) {
   });
   let output = "";
   child.stdout.on("data", (chunk) => (output += chunk));
-  createInterface(child.stderr).on("line", (line) => {
-    if (!line.startsWith("INFO:")) console.error(line);
+  // An open port is no proof of readiness: another process can bind it before this server does.
+  const listening = new Promise((resolve) => {
+    createInterface(child.stderr).on("line", (line) => {
+      if (line.includes("Uvicorn running on")) resolve();
+      if (!line.startsWith("INFO:")) console.error(line);
+    });
   });
   const exited = once(child, "exit");
 
@@ -34,12 +38,10 @@ export async function startApiServer({ previewUrl, storageEnv }) {
   }
 
   try {
-    await Promise.race([
-      waitOn({ resources: [`tcp:127.0.0.1:${port}`], timeout: START_TIMEOUT_MS }),
-      exited.then(([exitCode]) => {
-        throw new Error(`The dev server exited with exitCode=${exitCode}`);
-      }),
-    ]);
+    const failed = exited.then(([exitCode]) => {
+      throw new Error(`The dev server exited with exitCode=${exitCode}`);
+    });
+    await withTimeout(() => Promise.race([listening, failed]), START_TIMEOUT_MS);
   } catch (error) {
     await stop();
     throw error;
