@@ -27,6 +27,13 @@ textarea {
   outline: none;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, FlashList measures each row as 0 high
+   and renders hundreds of them. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .phone-frame {
   display: flex;
   flex: 1;
