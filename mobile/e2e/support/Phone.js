@@ -105,6 +105,8 @@ export class Phone {
 
   /** Signs in through the screens, by default as a new user. Returns the email address. */
   async signInWithForm(email = createEmail()) {
+    // The provider buttons move the form when they load, and a click during that move is lost.
+    await this.page.getByRole("button", { name: "Continue with Google" }).waitFor();
     await this.page.getByRole("textbox", { name: "Email" }).fill(email);
     await this.page.getByRole("button", { name: "Email me a code" }).click();
     const codeField = this.page.getByRole("textbox", { name: "code" });
