@@ -1,9 +1,11 @@
 import errno
+from itertools import repeat
+from threading import Event
 from unittest.mock import patch
 
 import pytest
 
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import TIMEOUT_SECONDS, run_in_parallel
 from tests.support.media import PDF_FILE, create_image_file
 from tests.support.responses import get_error, get_invalid_fields
 from tests.support.rows import CREATED_AT, EARLIER, LATER, build_row, build_tombstone, create_id
@@ -59,6 +61,27 @@ def test_download_is_neither_cached_nor_sniffed(phone, attachment):
     headers = phone.send_download(attachment).headers
 
     assert (headers["Cache-Control"], headers["X-Content-Type-Options"]) == ("no-store", "nosniff")
+
+
+def test_interrupted_download_closes_its_file(phone, attachment):
+    closed = Event()
+
+    def generate_endless_chunks():
+        try:
+            yield from repeat(bytes(1024))
+        finally:
+            closed.set()
+
+    headers = {"Authorization": f"Bearer {phone.token}"}
+    with (
+        patch(
+            "mendbook.adapters.media_storage.decrypt_file", return_value=generate_endless_chunks()
+        ),
+        phone.http.stream("GET", f"/attachments/{attachment['id']}", headers=headers),
+    ):
+        pass
+
+    assert closed.wait(TIMEOUT_SECONDS)
 
 
 def test_only_the_owner_can_download(server, attachment):

@@ -4,7 +4,7 @@ Both directions work in chunks, so memory use does not depend on the size of a f
 """
 
 import os
-from collections.abc import Iterator
+from collections.abc import Generator, Iterator
 from pathlib import Path
 from typing import BinaryIO
 
@@ -14,6 +14,9 @@ FORMAT_VERSION = b"\x01"
 NONCE_BYTES = 12
 TAG_BYTES = 16
 CHUNK_BYTES = 256 * 1024
+
+# Blocks while it reads, and keeps its file open until it is exhausted or closed.
+FileChunks = Generator[bytes, None, None]
 
 
 def encrypt_file(file: BinaryIO, key: bytes, associated_data: bytes) -> Iterator[bytes]:
@@ -27,12 +30,13 @@ def encrypt_file(file: BinaryIO, key: bytes, associated_data: bytes) -> Iterator
     yield encryptor.finalize() + encryptor.tag
 
 
-def decrypt_file(path: Path, key: bytes, associated_data: bytes) -> Iterator[bytes]:
-    """Yield at least one chunk. A wrong key or a damaged file raises before the first one."""
+def decrypt_file(path: Path, key: bytes, associated_data: bytes) -> FileChunks:
+    """Yield an empty chunk once the whole file has been verified, and then its content."""
     with path.open("rb") as file:
         # The tag is verified only after the last chunk, so the first pass discards the plaintext.
         for _chunk in decrypt_chunks(file, key, associated_data):
             pass
+        yield b""
         yield from decrypt_chunks(file, key, associated_data)
 
 

@@ -8,6 +8,7 @@ import sys
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
+from threading import Lock
 from typing import BinaryIO
 
 from PIL import JpegImagePlugin
@@ -27,6 +28,8 @@ PDF_SIGNATURE = b"%PDF-"
 PDF_HEADER_BYTES = 1024
 
 conversion_executor = ThreadPoolExecutor(MAX_CONVERTER_COUNT, "media")
+# A child process can take as much memory as the server, so only one runs at a time.
+child_process_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -82,13 +85,14 @@ def convert_in_child_process(file: BinaryIO) -> ConvertedImage | ApiError | None
     # fileno() moves a spooled file to disk, so it precedes flush().
     descriptor = file.fileno()
     file.flush()
-    output = subprocess.check_output(
-        [sys.executable, "-m", image_converter.__name__],
-        stdin=descriptor,
-        # A decoder's warnings can quote the file's metadata.
-        stderr=subprocess.DEVNULL,
-        env=os.environ | {"PYTHONPATH": os.pathsep.join(sys.path)},
-        timeout=CONVERTER_TIMEOUT_SECONDS,
-    )
+    with child_process_lock:
+        output = subprocess.check_output(
+            [sys.executable, "-m", image_converter.__name__],
+            stdin=descriptor,
+            # A decoder's warnings can quote the file's metadata.
+            stderr=subprocess.DEVNULL,
+            env=os.environ | {"PYTHONPATH": os.pathsep.join(sys.path)},
+            timeout=CONVERTER_TIMEOUT_SECONDS,
+        )
     result: ConvertedImage | ApiError | None = pickle.loads(output)
     return result

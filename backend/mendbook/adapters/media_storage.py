@@ -7,10 +7,9 @@ does not decrypt.
 import asyncio
 import os
 import shutil
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from contextlib import suppress
 from datetime import UTC, datetime
-from itertools import chain
 from pathlib import Path
 from typing import BinaryIO, Literal, get_args
 from uuid import UUID, uuid4
@@ -18,7 +17,7 @@ from uuid import UUID, uuid4
 import aiofiles
 import aiofiles.os
 
-from mendbook.adapters.file_encryption import decrypt_file, encrypt_file
+from mendbook.adapters.file_encryption import FileChunks, decrypt_file, encrypt_file
 
 FileSize = Literal["full", "thumbnail"]
 
@@ -39,15 +38,15 @@ class MediaStorage:
 
     async def read_file(
         self, owner_id: UUID, attachment_id: str, size: FileSize
-    ) -> Iterator[bytes] | None:
-        """Verify the file and return a blocking iterator of its chunks, or None if it is absent."""
+    ) -> FileChunks | None:
+        """Verify the file and return its content, or None if it is absent."""
         path = self._get_path(owner_id, attachment_id, size)
         chunks = decrypt_file(path, self._key, self._get_associated_data(path))
         try:
-            first_chunk = await asyncio.to_thread(lambda: next(chunks))
+            await asyncio.to_thread(next, chunks)
         except FileNotFoundError:
             return None
-        return chain([first_chunk], chunks)
+        return chunks
 
     async def has_file(self, owner_id: UUID, attachment_id: str, size: FileSize) -> bool:
         return await asyncio.to_thread(self._get_path(owner_id, attachment_id, size).exists)

@@ -1,4 +1,3 @@
-from collections.abc import Iterator
 from datetime import UTC, datetime
 from typing import BinaryIO
 from uuid import UUID
@@ -6,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from mendbook.adapters.file_encryption import FileChunks
 from mendbook.adapters.media_conversion import Media, convert_upload
 from mendbook.adapters.media_storage import FileSize, MediaStorage
 from mendbook.controllers.references import resolve_references
@@ -64,7 +64,7 @@ async def update_attachment(
 
 async def read_attachment(
     services: Services, owner_id: UUID, attachment_id: UUID, size: FileSize
-) -> tuple[Row, Iterator[bytes]]:
+) -> tuple[Row, FileChunks]:
     async with services.database.connect() as connection:
         attachment = await load_row(connection, owner_id, "attachments", attachment_id)
     storage = services.media_storage

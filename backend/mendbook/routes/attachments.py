@@ -3,6 +3,7 @@ from urllib.parse import quote
 
 from fastapi import File, Response, UploadFile
 from fastapi.responses import StreamingResponse
+from starlette.background import BackgroundTask
 
 from mendbook.adapters.media_storage import FileSize
 from mendbook.controllers import attachments
@@ -53,7 +54,13 @@ async def download_attachment(
     headers = {"X-Content-Type-Options": "nosniff"}
     if file_name := attachment["fileName"]:
         headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"
-    return StreamingResponse(chunks, media_type=attachment["contentType"], headers=headers)
+    return StreamingResponse(
+        chunks,
+        media_type=attachment["contentType"],
+        headers=headers,
+        # Also runs when the client disconnects early.
+        background=BackgroundTask(chunks.close),
+    )
 
 
 @router.put("/attachments/{id}", response_model=Attachment | Tombstone)
