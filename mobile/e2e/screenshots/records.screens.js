@@ -159,6 +159,9 @@ test("a photo that is unavailable offline", async ({ page, phone, openPhone, cap
 
   await openRecord(page, "Unit 2B", "Leaking faucet");
   await capture("records/record-detail-photo-unavailable");
+  await getButton(page, "Add receipt").click();
+  await capture("records/add-receipt-with-photo");
+  await getButton(page, "Close").click();
   await getButton(page, "Photo 1").click();
   await capture("records/viewer-unavailable");
 });

@@ -19,6 +19,7 @@ export function emulateTextScale(textScale) {
 
   const styleSheet = new CSSStyleSheet();
   document.adoptedStyleSheets = [styleSheet];
+  if (textScale === 1) return;
 
   // Each Text and TextInput has dir="auto".
   const texts = [...document.querySelectorAll("[dir=auto]")].map((element) => {

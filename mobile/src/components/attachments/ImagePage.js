@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
 import { t } from "../../locales/i18n";
 import Button from "../common/Button";
-import SearchIllustration from "../illustrations/SearchIllustration";
+import CloudIllustration from "../illustrations/CloudIllustration";
 import MediaMessage from "./MediaMessage";
 import { useAttachmentUri } from "./useAttachmentUri";
 import ZoomableImage from "./ZoomableImage";
@@ -28,7 +28,7 @@ export default function ImagePage({ attachment, ...imageProps }) {
 
   return (
     <MediaMessage
-      illustration={<SearchIllustration />}
+      illustration={<CloudIllustration />}
       title={t(isOnline ? "viewer.failedTitle" : "viewer.offlineTitle")}
       message={t(isOnline ? "viewer.failedMessage" : "viewer.offlineMessage")}
     >

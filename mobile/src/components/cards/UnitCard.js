@@ -62,6 +62,13 @@ function UnitCard({ unit, yearCents, openCount, nextReminder, today, onPress }) 
 export default memo(UnitCard);
 
 const styles = StyleSheet.create({
-  footer: { minHeight: 24, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+  footer: {
+    minHeight: 24,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    gap: 8,
+  },
   reminder: { flexGrow: 1, flexShrink: 1, flexBasis: "62%" },
 });

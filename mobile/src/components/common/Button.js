@@ -4,6 +4,7 @@ import { radius, sizes } from "../../styles/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
 const CONTENT_COLORS = {
   primary: "onBrand",
@@ -27,6 +28,9 @@ export default function Button({
   const styles = useStyles(createStyles);
   const palette = usePalette();
   const color = CONTENT_COLORS[variant];
+  // Large text needs the width, but a sign-in provider requires its logo.
+  const isLargeText = useIsLargeText();
+  const showsIcon = icon && (!isLargeText || icon.startsWith("logo-"));
 
   return (
     <Touchable
@@ -37,7 +41,7 @@ export default function Button({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={palette[color]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 22} color={color} />}
+      {showsIcon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 22} color={color} />}
       <AppText variant={isCompact ? "label" : "button"} color={color} style={styles.label}>
         {label}
       </AppText>

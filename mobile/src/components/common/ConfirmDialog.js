@@ -7,6 +7,8 @@ import Button from "./Button";
 import FadeIn from "./FadeIn";
 import Overlay from "./Overlay";
 
+const PADDING = 22;
+
 /** Shows a request of `useFeedback().confirm`. `onAnswer` gets "confirm", "alternative" or "cancel". */
 export default function ConfirmDialog({ request, onAnswer }) {
   const styles = useStyles(createStyles);
@@ -20,22 +22,22 @@ export default function ConfirmDialog({ request, onAnswer }) {
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
-          <View style={styles.actions}>
-            {alternative && (
-              <Button label={alternative.label} onPress={() => onAnswer("alternative")} />
-            )}
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? "danger" : "primary"}
-              onPress={() => onAnswer("confirm")}
-            />
-            <Button
-              label={cancelLabel ?? t("common.cancel")}
-              variant="secondary"
-              onPress={() => onAnswer("cancel")}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {alternative && (
+            <Button label={alternative.label} onPress={() => onAnswer("alternative")} />
+          )}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            onPress={() => onAnswer("confirm")}
+          />
+          <Button
+            label={cancelLabel ?? t("common.cancel")}
+            variant="secondary"
+            onPress={() => onAnswer("cancel")}
+          />
+        </View>
       </FadeIn>
     </Overlay>
   );
@@ -55,6 +57,6 @@ const createStyles = (palette) =>
       overflow: "hidden",
       backgroundColor: palette.surface,
     },
-    content: { gap: 8, padding: 22 },
-    actions: { gap: 8, marginTop: 12 },
+    content: { gap: 8, padding: PADDING, paddingBottom: 8 },
+    actions: { gap: 8, padding: PADDING, paddingTop: 12 },
   });

@@ -21,11 +21,7 @@ export default function PanelAmount({
       color="onBrand"
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={{
-        fontSize,
-        minHeight: Math.round(maxFontSize * 1.24),
-        letterSpacing: -fontSize / 50,
-      }}
+      style={{ fontSize, letterSpacing: -fontSize / 50 }}
     >
       {children}
     </AppText>

@@ -1,9 +1,10 @@
-import { xor } from "es-toolkit";
+import { clamp, xor } from "es-toolkit";
 import { useCallback, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useDevice } from "../../context/DeviceContext";
+import { spacing } from "../../styles/tokens";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import FieldFrame from "./FieldFrame";
@@ -36,22 +37,21 @@ export default function ChipField({
     fieldState: { error },
   } = useController({ control, name });
   const scrollRef = useRef(null);
-  const chipEndsRef = useRef(new Map());
+  const chipLayoutsRef = useRef(new Map());
 
   // A prefilled choice can be beyond the edge of the screen.
   const scrollToSelection = useCallback(() => {
-    const chipEnd = chipEndsRef.current.get(value);
-    if (chipEnd === undefined) return;
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, chipEnd + TRAILING_SPACE - windowWidth),
-      animated: !isMotionReduced,
-    });
+    const layout = chipLayoutsRef.current.get(value);
+    if (!layout) return;
+    const endOffset = layout.x + layout.width + TRAILING_SPACE - windowWidth;
+    const x = clamp(endOffset, 0, layout.x - spacing.gutter);
+    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [value, windowWidth, isMotionReduced]);
 
   useEffect(scrollToSelection, [scrollToSelection]);
 
-  function handleChipLayout(optionValue, { x, width }) {
-    chipEndsRef.current.set(optionValue, x + width);
+  function handleChipLayout(optionValue, layout) {
+    chipLayoutsRef.current.set(optionValue, layout);
     if (optionValue === value) scrollToSelection();
   }
 

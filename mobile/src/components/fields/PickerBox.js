@@ -3,6 +3,7 @@ import { useStyles } from "../../context/PaletteContext";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
+import { useIsLargeText } from "../common/useIsLargeText";
 import { createFieldBoxStyles } from "./fieldBoxStyles";
 
 /** A field-shaped button that shows `valueText` and opens a picker. */
@@ -16,6 +17,7 @@ export default function PickerBox({
   onPress,
 }) {
   const boxStyles = useStyles(createFieldBoxStyles);
+  const showsIcon = !useIsLargeText() && hasIcon;
 
   function handlePress() {
     Keyboard.dismiss();
@@ -28,7 +30,7 @@ export default function PickerBox({
       onPress={handlePress}
       style={[boxStyles.box, isInvalid && boxStyles.invalid]}
     >
-      {hasIcon && icon && <Icon name={icon} size={20} color="textPrimary" />}
+      {showsIcon && icon && <Icon name={icon} size={20} color="textPrimary" />}
       <AppText
         variant="field"
         color={isPlaceholder ? "textSecondary" : "textPrimary"}
@@ -37,7 +39,7 @@ export default function PickerBox({
       >
         {valueText}
       </AppText>
-      {hasIcon && !icon && <Icon name="chevron-down" size={18} color="textSecondary" />}
+      {showsIcon && !icon && <Icon name="chevron-down" size={18} color="textSecondary" />}
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import Screen from "../../components/common/Screen";
 import TitleBar from "../../components/common/TitleBar";
 import { useBottomInset } from "../../components/common/useBottomInset";
 import SearchBox from "../../components/fields/SearchBox";
+import SearchIllustration from "../../components/illustrations/SearchIllustration";
 import { useDevice } from "../../context/DeviceContext";
 import { useFeedback } from "../../context/FeedbackContext";
 import { useAppStore } from "../../context/StoreContext";
@@ -66,7 +67,11 @@ export default function Currency({ navigation }) {
           </View>
         )}
         ListEmptyComponent={
-          <EmptyState title={t("currency.noMatchTitle")} message={t("currency.noMatchMessage")} />
+          <EmptyState
+            illustration={<SearchIllustration size={150} />}
+            title={t("currency.noMatchTitle")}
+            message={t("currency.noMatchMessage")}
+          />
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -12,8 +12,8 @@ export default function SignInHeadline() {
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_HEADLINE;
 
   return (
-    <View style={styles.container}>
-      <View style={styles.brand}>
+    <View style={[styles.container, isNarrow && styles.compactContainer]}>
+      <View style={[styles.brand, isNarrow && styles.compactBrand]}>
         <View style={styles.mark}>
           <BrandMark size={34} />
         </View>
@@ -34,7 +34,9 @@ export default function SignInHeadline() {
 const createStyles = (palette) =>
   StyleSheet.create({
     container: { flexGrow: 1, gap: 10, paddingHorizontal: 24, paddingTop: 48, paddingBottom: 32 },
+    compactContainer: { paddingTop: 16, paddingBottom: 18 },
     brand: { flexDirection: "row", alignItems: "center", gap: 12, marginBottom: 28 },
+    compactBrand: { marginBottom: 4 },
     mark: {
       width: 52,
       height: 52,

@@ -6,6 +6,7 @@ import IconButton from "../../components/common/IconButton";
 import MissingItem from "../../components/common/MissingItem";
 import Screen from "../../components/common/Screen";
 import TitleBar from "../../components/common/TitleBar";
+import ToolboxIllustration from "../../components/illustrations/ToolboxIllustration";
 import { useFeedback } from "../../context/FeedbackContext";
 import { useAppStore } from "../../context/StoreContext";
 import { useSave } from "../../context/useSave";
@@ -100,6 +101,7 @@ export default function ContractorDetail({ navigation, route }) {
         }
         empty={
           <EmptyState
+            illustration={<ToolboxIllustration size={150} />}
             title={t("timeline.emptyTitle")}
             message={t("contractorDetail.emptyMessage")}
           />

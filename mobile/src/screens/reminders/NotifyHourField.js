@@ -55,5 +55,5 @@ export default function NotifyHourField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: 2 },
+  chip: { flexGrow: 1, maxWidth: "100%", gap: 1, paddingHorizontal: 0 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import ReminderCard from "../../components/cards/ReminderCard";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
+import CalendarIllustration from "../../components/illustrations/CalendarIllustration";
 import { useAppStore } from "../../context/StoreContext";
 import { buildReminderItems } from "../../domain/reminderSchedule";
 import { t } from "../../locales/i18n";
@@ -38,6 +39,7 @@ export default function UnitReminders({ unitId }) {
   if (reminders.length === 0) {
     return (
       <EmptyState
+        illustration={<CalendarIllustration size={150} />}
         title={t("reminders.emptyTitle")}
         message={t(isArchived ? "reminders.unitArchived" : "reminders.emptyMessage")}
       >

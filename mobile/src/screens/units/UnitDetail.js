@@ -71,7 +71,6 @@ export default function UnitDetail({ navigation, route }) {
         <Button
           label={t("timeline.clearFilters")}
           variant="secondary"
-          isCompact
           onPress={() => setFilter(NO_FILTER)}
         />
       </EmptyState>

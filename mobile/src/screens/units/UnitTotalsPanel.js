@@ -45,5 +45,10 @@ export default memo(UnitTotalsPanel);
 
 const styles = StyleSheet.create({
   totals: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 8 },
-  allTime: { alignItems: "flex-end", gap: 8, marginLeft: "auto" },
+  allTime: {
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    paddingBottom: 2,
+    marginLeft: "auto",
+  },
 });

@@ -64,7 +64,7 @@ describe("Record Detail", () => {
 
   test("deletes the record after a confirmation with its amount and counts", async () => {
     await pressControl("Delete repair");
-    await screen.findByText(/This \$85.50 record .* along with 1 photo\./);
+    await screen.findByText(/This \$85.50 repair .* along with 1 photo\./);
     await pressControl("Delete");
 
     expect(listRows(phone, "records")).toEqual([]);
