@@ -44,6 +44,15 @@ const productionZone = {
   message: "Production code does not import development or test code.",
 };
 
+// The browser preview cannot show this difference between Yoga and CSS.
+const growAndShrinkStyle = {
+  selector:
+    'ObjectExpression:has(> Property[key.name="flexGrow"]) > Property[key.name="flexShrink"]',
+  message:
+    "Yoga ignores the flexBasis of a row's only flexible child when it has both flexGrow and " +
+    'flexShrink, so the row never wraps. Use `flex: 1`, or flexGrow with `maxWidth: "100%"`.',
+};
+
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "**/test-results/", "**/*.d.ts", "backend/.venv/"] },
   expoConfig,
@@ -53,6 +62,7 @@ module.exports = defineConfig([
         "error",
         { basePath: __dirname, zones: [...layerZones, deviceZone, productionZone] },
       ],
+      "no-restricted-syntax": ["error", growAndShrinkStyle],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
     },

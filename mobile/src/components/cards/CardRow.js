@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   lines: { flex: 1, alignSelf: "center", gap: 1 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6, rowGap: 4 },
   titleLine: { alignItems: "flex-start" },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: "46%" },
-  largeText: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  text: { flexGrow: 1, flexBasis: "46%" },
+  largeText: { flexGrow: 1, maxWidth: "100%" },
   badges: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 4 },
 });

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     alignContent: "center",
     gap: 8,
   },
-  reminder: { flexGrow: 1, flexShrink: 1, flexBasis: "62%" },
+  reminder: { flexGrow: 1, flexBasis: "62%" },
 });

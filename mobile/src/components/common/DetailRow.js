@@ -44,7 +44,7 @@ export default function DetailRow({
 const styles = StyleSheet.create({
   touchable: { minHeight: sizes.touchTarget, justifyContent: "center", gap: 3, paddingVertical: 6 },
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: "36%" },
+  label: { flexGrow: 1, maxWidth: "100%", flexBasis: "36%" },
   unbrokenLabel: { flexBasis: "auto" },
   value: { maxWidth: "100%" },
 });

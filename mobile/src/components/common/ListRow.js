@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 2,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
+  titles: { flexGrow: 1, flexBasis: "50%" },
   wideTitles: { flexBasis: "70%" },
 });

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     rowGap: 4,
     paddingVertical: VERTICAL_PADDING,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: "62%", fontFamily: fonts.semiBold },
+  message: { flexGrow: 1, flexBasis: "62%", fontFamily: fonts.semiBold },
   fullWidth: { flexBasis: "100%" },
   // The touch target overlaps the surrounding padding, so it adds no height.
   action: {

@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
     marginTop: 4,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: "100%" },
 });

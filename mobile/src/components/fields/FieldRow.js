@@ -18,5 +18,5 @@ export default function FieldRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -63,5 +63,5 @@ export default function ReminderDetail({ route }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: "42%", paddingHorizontal: 14 },
+  button: { flexGrow: 1, maxWidth: "100%", minWidth: "42%", paddingHorizontal: 14 },
 });
