@@ -4,6 +4,7 @@ import readXlsxFile from "read-excel-file/universal";
 import { isFilled, normalizeCellText, normalizeLineBreaks } from "./cells";
 import { assertColumnCount, assertReadRowCount, assertUnpackedSize } from "./fileLimits";
 import { ImportFileError } from "./ImportFileError";
+import { joinSheets, splitWorksheets } from "./splitWorksheets";
 
 const MAX_GRID_CELL_COUNT = 10_000_000;
 const ERROR_CELL_TYPE = / t="e"(?=[^<>]*>)/g;
@@ -52,12 +53,19 @@ function convertErrorCellsToText(worksheetXml) {
 
 function repackWorkbook(bytes) {
   const parts = unzipXmlParts(bytes);
-  const worksheetParts = pickBy(parts, (_, name) => name.includes("worksheets/"));
-  const worksheetXmls = mapValues(worksheetParts, (part) => strFromU8(part));
+  const decodeParts = (pathPart) =>
+    mapValues(
+      pickBy(parts, (_, path) => path.includes(pathPart)),
+      (part) => strFromU8(part),
+    );
+  const worksheetXmls = decodeParts("worksheets/");
   assertGridSize(Object.values(worksheetXmls));
-  const worksheets = mapValues(worksheetXmls, (xml) => strToU8(convertErrorCellsToText(xml)));
+  const xmls = splitWorksheets({
+    ...decodeParts("workbook.xml"),
+    ...mapValues(worksheetXmls, convertErrorCellsToText),
+  });
   // read-excel-file inflates a large part in a Worker, which Hermes lacks, so none is compressed.
-  return zipSync({ ...parts, ...worksheets }, { level: 0 });
+  return zipSync({ ...parts, ...mapValues(xmls, (xml) => strToU8(xml)) }, { level: 0 });
 }
 
 function toCell(value) {
@@ -77,7 +85,7 @@ function toSheet({ sheet, data }) {
 export async function readWorkbook(bytes) {
   try {
     const sheets = await readXlsxFile(repackWorkbook(bytes));
-    return sheets.map(toSheet);
+    return joinSheets(sheets.map(toSheet));
   } catch (cause) {
     if (cause instanceof ImportFileError) throw cause;
     throw new ImportFileError("unreadableWorkbook", {}, { cause });
