@@ -1,19 +1,6 @@
 import { addCalendarDays, createCalendarDate } from "../domain/calendarDate";
+import { MONTH_NAMES } from "./monthNames";
 
-const MONTH_NAMES = [
-  "january",
-  "february",
-  "march",
-  "april",
-  "may",
-  "june",
-  "july",
-  "august",
-  "september",
-  "october",
-  "november",
-  "december",
-];
 const MIN_YEAR = 1950;
 const MAX_YEAR = 2099;
 const TWO_DIGIT_YEAR_PIVOT = 70;
@@ -25,7 +12,7 @@ const SERIAL = /^[3-5]\d{4}(?=([.,]\d+)?$)/;
 
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
 const TIME_SUFFIX = /(t|,? (at )?)\d{1,2}:\d\d[\d:.]* ?([ap]m)? ?([a-z]{1,4})? ?([+-][\d:]+)?$/;
-const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)( of)?\b/;
+const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th|er)( of)?\b/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const DATE_CHARACTERS = /^[a-z\d][a-z\d ,./'’-]+$/;
 

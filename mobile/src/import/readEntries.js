@@ -3,6 +3,7 @@ import { memoize, sumBy, uniq } from "es-toolkit";
 import { getCellText, isFilled } from "./cells";
 import { rankHeader } from "./headerNames";
 import { mapRows } from "./mapRows";
+import { translateMonthNames } from "./monthNames";
 import { detectDecimalSeparator, hasCreditSuffix, parseAmountCell } from "./parseAmountCell";
 import { parseDateCell } from "./parseDateCell";
 import { parseBoolean, parseDirection, parseExpenseType } from "./parseKeywordCell";
@@ -25,9 +26,12 @@ const AMOUNT_CAUSES = {
 };
 
 /** Returns `{dateCell, dateReadings}`, or `{skippedRow}` when the row has no usable date. */
-function readDate({ row, getCells }) {
+function readDate({ row, getCells }, languageTag) {
   const [dateCell = ""] = getCells("date");
-  const dateReadings = parseDateCell(dateCell, SINGLE_YEAR.exec(row.sheetName ?? "")?.[1]);
+  const defaultYear = SINGLE_YEAR.exec(row.sheetName ?? "")?.[1];
+  const getEnglishText = () => translateMonthNames(getCellText(dateCell), languageTag);
+  const dateReadings =
+    parseDateCell(dateCell, defaultYear) ?? parseDateCell(getEnglishText(), defaultYear);
   if (dateReadings) return { dateCell, dateReadings };
 
   const labelCells = /\d/.test(dateCell) ? [dateCell] : row.cells;
@@ -47,11 +51,11 @@ function sumAmountCells(row, cells, decimalSeparator) {
   return { skippedRow: createSkippedRow(row, cause, getCellText(cells[errorIndex])) };
 }
 
-function readEntry(mappedRow, { decimalSeparator, getSourceCategory }) {
+function readEntry(mappedRow, { languageTag, decimalSeparator, getSourceCategory }) {
   const { row, noteLines, getCells, getText } = mappedRow;
   const amountCells = getCells("amount");
   const creditCells = getCells("credit");
-  const date = readDate(mappedRow);
+  const date = readDate(mappedRow, languageTag);
   const amount = sumAmountCells(row, amountCells, decimalSeparator);
   const credit = sumAmountCells(row, creditCells, decimalSeparator);
   const skippedRow = date.skippedRow ?? amount.skippedRow ?? credit.skippedRow;
@@ -107,6 +111,7 @@ export function readEntries(layout, fields, locale) {
     getCells("amount").concat(getCells("credit")),
   );
   const context = {
+    languageTag: locale.languageTag,
     decimalSeparator: detectDecimalSeparator(moneyCells) ?? locale.decimalSeparator,
     getSourceCategory: memoize(createSourceCategory),
   };

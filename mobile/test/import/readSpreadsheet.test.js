@@ -146,8 +146,9 @@ describe("a table of arbitrary cells", () => {
     fc.constantFrom("", "Total", "Rent", "__proto__", "constructor", "🚰|".repeat(2100)),
   );
   const cellArbitraries = headers.map((header) => {
-    if (header === "Date")
+    if (header === "Date") {
       return fc.oneof(anyText, fc.stringMatching(/^[01]?\d[/.][12]?\d[/.]26$/));
+    }
     if (header === "Cost") return fc.stringMatching(/^-?\d{1,3}([.,]\d{1,3})?$/);
     return anyText;
   });

@@ -53,3 +53,24 @@ test("takes a missing year from the name of the sheet", async () => {
 
   expect((await planFile(bytes)).records).toMatchObject([{ date: "2025-01-14" }]);
 });
+
+test.each([
+  ["de-DE", "20. März 2026", "2026-03-20"],
+  ["de-DE", "3. Okt. 2026", "2026-10-03"],
+  ["de-DE", "3 October 2026", "2026-10-03"],
+  ["es-ES", "2 de enero de 2026", "2026-01-02"],
+  ["fr-FR", "1er aout 2026", "2026-08-01"],
+  ["pl-PL", "5 listopada 2026", "2026-11-05"],
+  ["hr-HR", "5. listopada 2026.", "2026-10-05"],
+  ["ja-JP", "2026年3月4日", "2026-03-04"],
+])("on a %s phone reads %j as %s", async (languageTag, dateText, expectedDate) => {
+  const locale = { languageTag, decimalSeparator: "," };
+
+  expect((await planDates([dateText], { locale })).dates).toEqual([expectedDate]);
+});
+
+test("does not read a leading two-digit year as the day", async () => {
+  const locale = { languageTag: "ja-JP", decimalSeparator: "." };
+
+  expect((await planDates(["26年3月4日"], { locale })).dates).toEqual([]);
+});
