@@ -35,8 +35,9 @@ async function printPreview(filePath) {
     ambiguities: plan.questions,
   };
   console.log(JSON.stringify(preview, null, 2));
-  for (const warning of plan.warnings)
+  for (const warning of plan.warnings) {
     console.warn(t(`importing.warning.${warning.type}`, warning));
+  }
 }
 
 const [fileArgument] = process.argv.slice(2);

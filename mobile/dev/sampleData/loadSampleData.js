@@ -1,4 +1,5 @@
 import { mapValues } from "es-toolkit";
+import { JPEG_CONTENT_TYPE, PDF_CONTENT_TYPE } from "../../src/domain/attachments";
 import {
   addCalendarDays,
   countDaysBetween,
@@ -44,10 +45,10 @@ async function drawAttachment(type, expense) {
   if (type === "invoice") {
     const uri = await drawInvoice(expense);
     const fileName = `Invoice ${expense.date}.pdf`;
-    return { uri, kind: "receipt", contentType: "application/pdf", fileName };
+    return { uri, kind: "receipt", contentType: PDF_CONTENT_TYPE, fileName };
   }
   const uri = type === "photo" ? drawRepairPhoto() : drawReceipt(expense);
-  return { uri, kind: type, contentType: "image/jpeg", fileName: null };
+  return { uri, kind: type, contentType: JPEG_CONTENT_TYPE, fileName: null };
 }
 
 /** Adds two years of a three-unit portfolio to the signed-in account, through the store's actions. */

@@ -15,6 +15,10 @@ export function isPdf(attachment) {
   return attachment.contentType === PDF_CONTENT_TYPE;
 }
 
+export function getFileExtension(attachment) {
+  return isPdf(attachment) ? "pdf" : "jpg";
+}
+
 /** Returns a PDF's file name, or "Photo 2" for the image at `index` 1. */
 export function getAttachmentName({ fileName, kind }, index) {
   return fileName || t(`attachments.numbered.${kind}`, { number: index + 1 });
@@ -24,8 +28,7 @@ export function getAttachmentName({ fileName, kind }, index) {
 export function getSharedFileName(attachment, record) {
   const description = [t(`attachments.kind.${attachment.kind}`), record?.date, record?.title];
   const baseName = attachment.fileName?.replace(/\.pdf$/i, "") || description.join(" ");
-  const extension = isPdf(attachment) ? "pdf" : "jpg";
-  return `${sanitizeNamePart(baseName, MAX_BASE_NAME_LENGTH)}.${extension}`;
+  return `${sanitizeNamePart(baseName, MAX_BASE_NAME_LENGTH)}.${getFileExtension(attachment)}`;
 }
 
 /** Returns text such as "2 photos and 1 receipt", or undefined for an empty list. */

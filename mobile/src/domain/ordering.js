@@ -20,3 +20,7 @@ export function compareRecordsNewestFirst(first, second) {
 export function sortRecordsNewestFirst(records) {
   return [...records].sort(compareRecordsNewestFirst);
 }
+
+export function compareLargestTotalFirst(first, second) {
+  return second.totalCents - first.totalCents;
+}

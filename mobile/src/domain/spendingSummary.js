@@ -1,4 +1,5 @@
 import { getYear, getYearRange } from "./calendarDate";
+import { compareLargestTotalFirst } from "./ordering";
 import { filterByDateRange, sumCents, sumCentsBy } from "./totals";
 import { listTrailingMonthlyTotals } from "./unitSummary";
 
@@ -7,7 +8,7 @@ function rankTotals(records, fieldName) {
   return Array.from(
     sumCentsBy(records, (record) => record[fieldName]),
     ([key, totalCents]) => ({ key, totalCents }),
-  ).sort((first, second) => second.totalCents - first.totalCents);
+  ).sort(compareLargestTotalFirst);
 }
 
 /** `changeCents` compares with the previous year, and is null when that year has no records. */

@@ -1,5 +1,5 @@
 import { isEqual } from "es-toolkit";
-import { isPdf } from "../domain/attachments";
+import { getFileExtension, isPdf } from "../domain/attachments";
 import { getYear, getYearRange } from "../domain/calendarDate";
 import { sanitizeNamePart } from "../domain/fileNames";
 import { isReceipt } from "../domain/taxSummary";
@@ -35,8 +35,9 @@ export function getArchivePath({ entry, attachment }) {
   const directory = t(isReceipt(attachment) ? "exportFile.receipts" : "exportFile.photos");
   const number = String(entry.number).padStart(3, "0") + getAttachmentLetter({ entry, attachment });
   const parts = [sanitizeNamePart(entry.unit.name, MAX_UNIT_NAME_PART_LENGTH), entry.record.title];
-  if (isPdf(attachment) && attachment.fileName)
+  if (isPdf(attachment) && attachment.fileName) {
     parts.push(attachment.fileName.replace(/\.pdf$/i, ""));
+  }
   const description = sanitizeNamePart(parts.join(" - "), MAX_DESCRIPTION_LENGTH);
-  return `${directory}/${number} ${entry.record.date} ${description}.${isPdf(attachment) ? "pdf" : "jpg"}`;
+  return `${directory}/${number} ${entry.record.date} ${description}.${getFileExtension(attachment)}`;
 }

@@ -52,17 +52,6 @@ function compareRecordsOldestFirst(first, second) {
   return compareRecordsNewestFirst(second, first);
 }
 
-/** Returns `[key, entries]` pairs in order of first appearance. A key may be an object. */
-export function groupEntries(ledger, getKey) {
-  const groups = new Map();
-  for (const entry of ledger) {
-    const key = getKey(entry);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(entry);
-  }
-  return [...groups];
-}
-
 /** Returns the attachments of `entry`, receipts first. */
 export function getEntryAttachments(entry) {
   return [...entry.receipts, ...entry.photos];

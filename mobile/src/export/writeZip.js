@@ -51,8 +51,9 @@ async function readOriginal(job, file) {
 /** Writes `textFiles` (text by path), the originals of `files`, and a list of any that are missing. */
 export async function writeZip(job, { textFiles, files }) {
   const zipWriter = createZipWriter(job.outputFile);
-  for (const [path, text] of Object.entries(textFiles))
+  for (const [path, text] of Object.entries(textFiles)) {
     await zipWriter.addFile(path, strToU8(text));
+  }
 
   job.setFileCount(files.length);
   await job.processFiles(files, async (file) => {

@@ -1,6 +1,7 @@
 // A source is a unit or contractor as the file spells it. Its target is the row that its records
 // get: `{key, id, name}` for an existing row, or `{key, name, fields}` for one to create.
 import { compact, memoize, uniqBy } from "es-toolkit";
+import { groupToMap } from "../domain/groupToMap";
 import { MAX_TEXT_LENGTH, MAX_UNIT_NAME_LENGTH } from "../domain/limits";
 import { foldText, truncateCodePoints } from "../domain/text";
 
@@ -27,13 +28,7 @@ function limitText(text, maxLength) {
 }
 
 function groupByNameKey(items) {
-  const groups = new Map();
-  for (const item of items) {
-    const nameKey = getNameKey(item.name);
-    if (!groups.has(nameKey)) groups.set(nameKey, []);
-    groups.get(nameKey).push(item);
-  }
-  return groups;
+  return groupToMap([...items], (item) => getNameKey(item.name));
 }
 
 /** "14 Alder St." and "14 Alder Street, Portland" are one address, and a missing one matches any. */
@@ -101,8 +96,8 @@ export function createUnitMatcher(fileUnits, existingUnits) {
 
   return memoize(
     (unit) => {
-      const namesakes = listAddressed(unit.name);
-      return getSource(!unit.address && namesakes.length === 1 ? namesakes[0] : unit);
+      const sameNameUnits = listAddressed(unit.name);
+      return getSource(!unit.address && sameNameUnits.length === 1 ? sameNameUnits[0] : unit);
     },
     { getCacheKey: getSpelling },
   );

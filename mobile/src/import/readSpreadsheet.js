@@ -62,8 +62,9 @@ export async function readSpreadsheet(bytes, fileName) {
 
   const filledTables = tables.filter((table) => table.rows.length > 0);
   const skippedRows = splitSheets.flatMap((sheet) => sheet.skippedRows);
-  if (filledTables.length === 0 && !skippedRows.some(isUnreadableRow))
+  if (filledTables.length === 0 && !skippedRows.some(isUnreadableRow)) {
     throw new ImportFileError("empty");
+  }
   return {
     fileName,
     byteCount: bytes.length,

@@ -73,12 +73,16 @@ function hasCostBesideCredit(rows, fields) {
  */
 export function suggestFields(columns, rows) {
   const fields = createInitialFields(columns.map((column) => column.header));
-  const assignField = (column, field) => column && (fields[column.index] = field);
   const listFreeColumns = () => columns.filter((column) => fields[column.index] === "notes");
   const findFreeColumns = (field, checkValues = () => true) =>
     findNamedColumns(listFreeColumns(), field).filter((column) => checkValues(column.values));
   const hasField = (field) =>
     fields.includes(field) || (field === "amount" && fields.includes("partialAmount"));
+
+  function assignField(column, field) {
+    if (column) fields[column.index] = field;
+  }
+
   let amountCandidates = [];
 
   for (const [field, checkValues] of Object.entries(VALUE_CHECKS)) {

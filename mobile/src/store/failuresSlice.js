@@ -34,18 +34,18 @@ export function createFailuresSlice({ device, sessions }) {
       await changeLiveRow(collection, id, (transaction, row) => {
         if (row.isOnServer) transaction.set(collection, id, withdrawEdits(row));
         // The unit's repairs become orphans, which the landlord can move.
-        else if (collection === "units")
+        else if (collection === "units") {
           transaction.set("units", id, createTombstone(id, "pending"));
-        else applyDeletions(transaction, [{ collection, id }]);
+        } else applyDeletions(transaction, [{ collection, id }]);
       });
     },
 
     moveOrphan: (collection, id, parentId) =>
       changeLiveRow(collection, id, (transaction, row) => {
         const fields = { id, [PARENTS[collection].field]: parentId };
-        if (collection === "attachments")
+        if (collection === "attachments") {
           transaction.set(collection, id, requeueRow({ ...row, ...fields }));
-        else applySave(transaction, collection, fields, device.clock.now());
+        } else applySave(transaction, collection, fields, device.clock.now());
       }),
   };
 }

@@ -1,5 +1,6 @@
 // Each selector returns the same value until a collection that it reads changes.
 import { memoize } from "es-toolkit";
+import { groupToMap } from "../domain/groupToMap";
 import { compareByName, compareIsoDates } from "../domain/ordering";
 
 function memoizeWeakly(derive) {
@@ -9,16 +10,6 @@ function memoizeWeakly(derive) {
 function createSelector(collection, deriveFromRows) {
   const derive = memoizeWeakly((rowsById) => deriveFromRows([...rowsById.values()]));
   return (state) => derive(state[collection]);
-}
-
-function groupByField(rows, field) {
-  const groups = new Map();
-  rows.forEach((row) => {
-    const group = groups.get(row[field]);
-    if (group) group.push(row);
-    else groups.set(row[field], [row]);
-  });
-  return groups;
 }
 
 /** Every unit, archived or not, by name. */
@@ -37,12 +28,12 @@ export const selectRecords = createSelector("records", (records) => records);
 
 /** A Map from unit id to unordered records. A unit with none has no entry. */
 export const selectRecordsByUnit = createSelector("records", (records) =>
-  groupByField(records, "unitId"),
+  groupToMap(records, (record) => record.unitId),
 );
 
 /** A Map from record id to attachments, oldest first. A record with none has no entry. */
 export const selectAttachmentsByRecord = createSelector("attachments", (attachments) => {
-  const groups = groupByField(attachments, "recordId");
+  const groups = groupToMap(attachments, (attachment) => attachment.recordId);
   const compareByAge = (first, second) => compareIsoDates(first.createdAt, second.createdAt);
   groups.forEach((group) => group.sort(compareByAge));
   return groups;

@@ -30,8 +30,9 @@ export function createSessionSlice({ device, sessions }) {
       const { codeVerifier, codeChallenge } = await device.authBrowser.createCodeChallenge();
       const startUrl = getSocialStartUrl(anonymousClient, provider, codeChallenge);
       const { code, error = "failed" } = await device.authBrowser.openSession(startUrl);
-      if (!code)
+      if (!code) {
         throw createStoreError(error, `Sign-in ended: provider=${provider}, error=${error}`);
+      }
       const body = { code, codeVerifier, currency };
       await sessions.beginSession(await exchangeSocialCode(anonymousClient, body));
     },

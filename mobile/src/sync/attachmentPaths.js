@@ -1,5 +1,5 @@
 // Paths are relative to the document directory, whose location changes when iOS updates the app.
-import { isPdf } from "../domain/attachments";
+import { getFileExtension } from "../domain/attachments";
 
 export function getOriginalsDirectory(namespace) {
   return `${namespace}/originals`;
@@ -10,7 +10,7 @@ export function getThumbnailsDirectory(namespace) {
 }
 
 export function getStoredFileName(attachment) {
-  return `${attachment.id}.${isPdf(attachment) ? "pdf" : "jpg"}`;
+  return `${attachment.id}.${getFileExtension(attachment)}`;
 }
 
 /** The full-size file has this path whether it was added on this phone or downloaded. */

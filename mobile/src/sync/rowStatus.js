@@ -28,7 +28,7 @@ export function getReferencedRow(reader, row, reference) {
 }
 
 /** Whether `row` and all of its ancestors exist and are not deleted. */
-export function isVisible(reader, collection, row) {
+function isVisible(reader, collection, row) {
   if (!isLive(row)) return false;
   const parent = PARENTS[collection];
   return !parent || isVisible(reader, parent.collection, getReferencedRow(reader, row, parent));

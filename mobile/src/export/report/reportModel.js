@@ -1,6 +1,7 @@
+import { groupToMap } from "../../domain/groupToMap";
+import { compareLargestTotalFirst } from "../../domain/ordering";
 import { summarizeTax } from "../../domain/taxSummary";
 import { sumCents } from "../../domain/totals";
-import { groupEntries } from "../ledger";
 
 function listRecords(entries) {
   return entries.map((entry) => entry.record);
@@ -12,15 +13,11 @@ function summarizeEntries(entries) {
 }
 
 function listGroups(ledger, getKey) {
-  return groupEntries(ledger, getKey).map(([key, entries]) => ({
+  return Array.from(groupToMap(ledger, getKey), ([key, entries]) => ({
     key,
     entries,
     totalCents: sumCents(listRecords(entries)),
   }));
-}
-
-function compareLargestFirst(first, second) {
-  return second.totalCents - first.totalCents;
 }
 
 /** Computes every figure in the report. A group is `{key, entries, totalCents}`. */
@@ -35,14 +32,16 @@ export function createReportModel(ledger) {
     numbersWithoutReceipt: ledger
       .filter((entry) => recordsWithoutReceipt.has(entry.record))
       .map((entry) => entry.number),
-    properties: groupEntries(ledger, (entry) => entry.property).map(([property, entries]) => ({
+    properties: listGroups(ledger, (entry) => entry.property).map(({ key: property, entries }) => ({
       ...property,
       summary: summarizeEntries(entries),
     })),
     improvements: ledger.filter((entry) => entry.record.expenseType === "improvement"),
-    categoryGroups: listGroups(ledger, (entry) => entry.record.category).sort(compareLargestFirst),
+    categoryGroups: listGroups(ledger, (entry) => entry.record.category).sort(
+      compareLargestTotalFirst,
+    ),
     contractorGroups: listGroups(contractorEntries, (entry) => entry.contractor).sort(
-      compareLargestFirst,
+      compareLargestTotalFirst,
     ),
     contractorSummary: summarizeEntries(contractorEntries),
     unitGroups: listGroups(ledger, (entry) => entry.unit),
