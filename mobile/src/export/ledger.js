@@ -26,9 +26,11 @@ function listProperties(units) {
  */
 export function createLedger({ records, units, contractors, attachmentsByRecord }) {
   const recordsByUnit = groupBy(records, (record) => record.unitId);
+  // Ids break every tie, because the order of the rows differs between launches and between phones.
+  const unitIds = Object.keys(recordsByUnit).sort();
   const ledger = [];
 
-  for (const property of listProperties(Object.keys(recordsByUnit).map((id) => units.get(id)))) {
+  for (const property of listProperties(unitIds.map((id) => units.get(id)))) {
     for (const unit of property.units) {
       for (const record of recordsByUnit[unit.id].sort(compareRecordsOldestFirst)) {
         const [receipts, photos] = partition(attachmentsByRecord.get(record.id) ?? [], isReceipt);
@@ -49,7 +51,7 @@ export function createLedger({ records, units, contractors, attachmentsByRecord 
 }
 
 function compareRecordsOldestFirst(first, second) {
-  return compareRecordsNewestFirst(second, first);
+  return compareRecordsNewestFirst(second, first) || (first.id < second.id ? -1 : 1);
 }
 
 /** Returns the attachments of `entry`, receipts first. */

@@ -5,6 +5,10 @@ function listProperties(units) {
   return [...new Set(ledger.map((entry) => entry.property))].map(({ name }) => name);
 }
 
+function listRecordIds(rows) {
+  return createRequest(rows).ledger.map(({ record }) => record.id);
+}
+
 test("numbers records by unit name, then by date", () => {
   const { ledger } = createRequest({
     units: [
@@ -45,4 +49,29 @@ test("treats each unit with no address as its own property", () => {
 
 test("gives a record whose contractor was deleted no contractor", () => {
   expect(createRequest({ records: [{ contractorId: "deleted" }] }).ledger[0].contractor).toBeNull();
+});
+
+test("numbers records saved together the same in whichever order they are loaded", () => {
+  const createdAt = "2026-03-04T10:00:00.000Z";
+  const records = [
+    { id: "a", createdAt },
+    { id: "b", createdAt },
+  ];
+
+  expect(listRecordIds({ records: [...records].reverse() })).toEqual(listRecordIds({ records }));
+});
+
+test("numbers units of one name the same in whichever order their records are loaded", () => {
+  const units = [
+    { id: "first", name: "Loft" },
+    { id: "second", name: "Loft" },
+  ];
+  const records = [
+    { id: "a", unitId: "first" },
+    { id: "b", unitId: "second" },
+  ];
+
+  expect(listRecordIds({ units, records: [...records].reverse() })).toEqual(
+    listRecordIds({ units, records }),
+  );
 });
