@@ -15,6 +15,10 @@ export function isPdf(attachment) {
   return attachment.contentType === PDF_CONTENT_TYPE;
 }
 
+export function isReceipt(attachment) {
+  return attachment.kind === "receipt";
+}
+
 export function getFileExtension(attachment) {
   return isPdf(attachment) ? "pdf" : "jpg";
 }

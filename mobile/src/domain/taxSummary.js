@@ -1,9 +1,6 @@
+import { isReceipt } from "./attachments";
 import { EXPENSE_TYPES } from "./recordOptions";
 import { getSignedCents } from "./totals";
-
-export function isReceipt(attachment) {
-  return attachment.kind === "receipt";
-}
 
 function isMissingReceipt(record, attachmentsByRecord) {
   if (!record.taxDeductible || getSignedCents(record) <= 0) return false;

@@ -1,8 +1,7 @@
 import { isEqual } from "es-toolkit";
-import { getFileExtension, isPdf } from "../domain/attachments";
+import { getFileExtension, isPdf, isReceipt } from "../domain/attachments";
 import { getYear, getYearRange } from "../domain/calendarDate";
 import { sanitizeNamePart } from "../domain/fileNames";
-import { isReceipt } from "../domain/taxSummary";
 import { t } from "../locales/i18n";
 import { getAttachmentLetter } from "./ledger";
 

@@ -1,6 +1,6 @@
 import { groupBy, partition } from "es-toolkit";
+import { isReceipt } from "../domain/attachments";
 import { compareByName, compareRecordsNewestFirst } from "../domain/ordering";
-import { isReceipt } from "../domain/taxSummary";
 import { foldAddress } from "../domain/unitAddress";
 
 const ALPHABET = "abcdefghijklmnopqrstuvwxyz";

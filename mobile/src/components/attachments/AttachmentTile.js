@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../context/PaletteContext";
-import { getAttachmentName, isPdf } from "../../domain/attachments";
-import { isReceipt } from "../../domain/taxSummary";
+import { getAttachmentName, isPdf, isReceipt } from "../../domain/attachments";
 import { t } from "../../locales/i18n";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";

@@ -6,7 +6,7 @@ import Sheet from "../../components/common/Sheet";
 import { useDevice } from "../../context/DeviceContext";
 import { useFeedback } from "../../context/FeedbackContext";
 import { usePalette } from "../../context/PaletteContext";
-import { isReceipt } from "../../domain/taxSummary";
+import { isReceipt } from "../../domain/attachments";
 import { t } from "../../locales/i18n";
 import { SOURCE_ICONS, useAttachmentPicker } from "./useAttachmentPicker";
 import { useAttachments } from "./useAttachments";
