@@ -139,7 +139,7 @@ test("100.00 split offline between three units has the same total after sync", a
 test.describe("a repeat repair in a unit other than the last one used", () => {
   const getTapCount = (page) => page.evaluate(() => window.tapCount);
   const getSavedRow = (page) =>
-    page.getByRole("button", { name: /Clogged drain.*Alder Plumbing.*\$140\.00/ });
+    page.getByRole("button", { name: /Clogged drain.*\$140\.00.*Alder Plumbing/ });
 
   test.beforeEach(async ({ page, phone }) => {
     const { id: contractorId } = await phone.saveRow("contractors", { name: "Alder Plumbing" });

@@ -142,6 +142,20 @@ describe("Contractors", () => {
     expect(await screen.findByRole("button", { name: "City Locks" })).toBeOnTheScreen();
   });
 
+  test.each([
+    ["a field's error", "", "Enter the contractor's name."],
+    ["a toast", "City Locks", "Contractor saved"],
+  ])("announces %s", async (_, name, expectedMessage) => {
+    await pressControl("Add contractor");
+    await enterText("Name", name);
+    await pressControl("Save contractor");
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      expectedMessage,
+      { queue: true },
+    );
+  });
+
   test("rejects a malformed email beside its field", async () => {
     await pressControl("Ortiz Plumbing");
     await pressControl("Edit contractor");

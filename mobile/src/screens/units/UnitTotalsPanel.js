@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   allTime: {
     alignItems: "flex-end",
     justifyContent: "space-between",
-    paddingBottom: 2,
+    paddingBottom: 3,
     marginLeft: "auto",
   },
 });

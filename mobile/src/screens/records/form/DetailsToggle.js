@@ -31,5 +31,5 @@ export default function DetailsToggle({ control, isOpen, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  surface: { paddingVertical: 10 },
+  surface: { paddingVertical: 6 },
 });
