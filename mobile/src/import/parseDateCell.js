@@ -1,5 +1,5 @@
 import { addCalendarDays, createCalendarDate } from "../domain/calendarDate";
-import { MONTH_NAMES } from "./monthNames";
+import { listWords, MONTH_NAMES } from "./monthNames";
 
 const MIN_YEAR = 1950;
 const MAX_YEAR = 2099;
@@ -81,4 +81,11 @@ export function isWrittenDate(cell) {
 
 export function isMonthName(word) {
   return word.length > 2 && parseMonth(word) > 0;
+}
+
+/** Whether `text` would be a date if one of its words were the name of a month. */
+export function hasUnknownMonthName(text, defaultYear) {
+  const words = listWords(text);
+  if (words.every((word) => word.length <= 2) || words.some(isMonthName)) return false;
+  return parseDateCell(`january ${text.replace(/\D+/g, " ")}`, defaultYear) !== null;
 }

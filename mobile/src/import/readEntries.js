@@ -5,7 +5,7 @@ import { rankHeader } from "./headerNames";
 import { mapRows } from "./mapRows";
 import { translateMonthNames } from "./monthNames";
 import { detectDecimalSeparator, hasCreditSuffix, parseAmountCell } from "./parseAmountCell";
-import { parseDateCell } from "./parseDateCell";
+import { hasUnknownMonthName, parseDateCell } from "./parseDateCell";
 import { parseBoolean, parseDirection, parseExpenseType } from "./parseKeywordCell";
 import { createRecordFields } from "./recordFields";
 import { createSkippedRow } from "./skippedRows";
@@ -39,7 +39,8 @@ function readDate({ row, getCells }, languageTag) {
     return { skippedRow: createSkippedRow(row, "total") };
   }
   if (!isFilled(dateCell)) return { skippedRow: createSkippedRow(row, "noDate") };
-  return { skippedRow: createSkippedRow(row, "invalidDate", getCellText(dateCell)) };
+  const cause = hasUnknownMonthName(getEnglishText(), defaultYear) ? "unknownMonth" : "invalidDate";
+  return { skippedRow: createSkippedRow(row, cause, getCellText(dateCell)) };
 }
 
 /** Returns `{cents}`, the sum of `cells`, or `{skippedRow}` when one of them is unreadable. */

@@ -74,3 +74,15 @@ test("does not read a leading two-digit year as the day", async () => {
 
   expect((await planDates(["26年3月4日"], { locale })).dates).toEqual([]);
 });
+
+test.each([
+  ["20. März 2026", "unknownMonth"],
+  ["2 de enero de 2026", "unknownMonth"],
+  ["30 February 2026", "invalidDate"],
+  ["Spring 2026", "invalidDate"],
+  ["Q1 2026", "invalidDate"],
+])("on an English phone leaves out %j as %s", async (dateText, cause) => {
+  const { skippedRows } = await planFile(["Date,Unit,Work,Cost", `${dateText},2B,Tap,85`]);
+
+  expect(skippedRows).toMatchObject([{ cause, value: dateText }]);
+});
