@@ -72,6 +72,11 @@ def test_invalid_address_is_rejected(server, address):
     assert get_invalid_fields(server.start_sign_in(address)) == ["email"]
 
 
+@pytest.mark.parametrize("local_part", ["=?utf-8?q?dana?=", "=?utf-8?q?a=0d=0ab?="])
+def test_address_that_a_mail_header_would_decode_is_rejected(server, local_part):
+    assert get_invalid_fields(server.start_sign_in(f"{local_part}@example.com")) == ["email"]
+
+
 def test_code_is_single_use(server, email):
     code = server.request_code(email)
 

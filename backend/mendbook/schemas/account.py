@@ -10,6 +10,9 @@ from mendbook.schemas.fields import ApiModel, Currency, EmailText, Instant, Shor
 def normalize_email(text: str) -> str:
     # test_environment skips DNS lookups and admits the .test domains of a staging mail server.
     address = validate_email(text.strip(), allow_smtputf8=False, test_environment=True)
+    # A mail header would decode it as an RFC 2047 encoded word, and so name another recipient.
+    if "=?" in address.local_part:
+        raise ValueError('email must not contain "=?"')
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
