@@ -10,6 +10,9 @@ from mendbook.errors import DatabaseUnavailableError
 POOL_SIZE = 12
 POOL_TIMEOUT_SECONDS = 15
 CONNECT_TIMEOUT_SECONDS = 10
+# A host that fails during a transaction would otherwise hold an account's lock for hours, and that
+# account's retries would fill the pools of the other hosts.
+SESSION_SETTINGS = {"idle_in_transaction_session_timeout": "60s"}
 
 
 class Database:
@@ -46,7 +49,9 @@ class Database:
         """Open a connection outside the pool."""
         # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
         try:
-            return await asyncpg.connect(self._url, timeout=CONNECT_TIMEOUT_SECONDS)
+            return await asyncpg.connect(
+                self._url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings=SESSION_SETTINGS
+            )
         except (OSError, asyncpg.PostgresError) as error:
             raise DatabaseUnavailableError from error
 
