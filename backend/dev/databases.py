@@ -13,6 +13,8 @@ from sqlalchemy import make_url
 DEFAULT_DATABASE_URL = "postgresql:///mendbook_dev"
 MAINTENANCE_DATABASE = "postgres"
 DISCONNECT_TIMEOUT_MS = 60_000
+# The default template may have another encoding, and cannot be copied while it has a connection.
+CREATE_DATABASE = "CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
 
 
 def get_database_url() -> str:
@@ -42,7 +44,7 @@ def create_database_if_absent(database_url: str) -> None:
         except asyncpg.InvalidCatalogNameError:
             # Another process may create it first.
             with suppress(asyncpg.DuplicateDatabaseError, asyncpg.UniqueViolationError):
-                administer_database(database_url, "CREATE DATABASE {name}")
+                administer_database(database_url, CREATE_DATABASE)
 
 
 @contextmanager
