@@ -1,9 +1,12 @@
 from contextlib import ExitStack
+from datetime import timedelta
+from unittest.mock import patch
 
 import hypothesis
 import pytest
 
 from tests.support.servers import create_migrated_database, run_server
+from tests.support.smtp import run_smtp_server
 from tests.support.social_sign_in import run_social_server
 
 hypothesis.settings.register_profile(
@@ -17,6 +20,13 @@ hypothesis.settings.register_profile(
     "thorough", hypothesis.settings.get_profile("quick"), max_examples=400
 )
 hypothesis.settings.load_profile("quick")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def postpone_scheduled_jobs():
+    """In a slow run, a job could otherwise start while a test has changed the clock."""
+    with patch("mendbook.jobs.scheduler.FIRST_RUN_DELAY", timedelta(days=1)):
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -50,6 +60,12 @@ def start_server(database_url, tmp_path):
         yield lambda **settings: servers.enter_context(
             run_server(database_url, tmp_path / "media", **settings)
         )
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as running_server:
+        yield running_server
 
 
 @pytest.fixture

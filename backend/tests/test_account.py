@@ -1,18 +1,13 @@
 import pytest
 
 from mendbook.database.models import metadata
+from tests.support.accounts import populate_account
 from tests.support.concurrency import run_in_parallel
 from tests.support.responses import get_error, get_invalid_fields
 
 
-def fill_account(phone):
-    unit = phone.create_row("units")
-    contractor = phone.create_row("contractors")
-    reminder = phone.create_row("reminders", unitId=unit["id"])
-    record = phone.create_row(
-        "records", unitId=unit["id"], contractorId=contractor["id"], reminderId=reminder["id"]
-    )
-    phone.upload_file(record)
+def populate_account_with_tombstone(phone):
+    populate_account(phone)
     phone.delete_row("units", phone.create_row("units"))
 
 
@@ -30,7 +25,7 @@ def test_update_rejects_a_malformed_currency(phone):
 def test_deletion_leaves_only_the_account_id(start_server):
     server = start_server()
     phone = server.sign_in()
-    fill_account(phone)
+    populate_account_with_tombstone(phone)
     server.request_code(phone.user["email"])
 
     phone.request("DELETE", "/account").raise_for_status()
@@ -47,7 +42,7 @@ def test_deletion_leaves_only_the_account_id(start_server):
 
 def test_deletion_keeps_other_accounts(server, phone):
     other_phone = server.sign_in()
-    fill_account(other_phone)
+    populate_account_with_tombstone(other_phone)
     expected = other_phone.pull_page(), server.list_media_files(other_phone)
 
     phone.request("DELETE", "/account").raise_for_status()

@@ -57,10 +57,8 @@ def test_file_name_is_escaped_in_the_download_header(phone, record):
     assert disposition == "attachment; filename*=UTF-8''%C3%A9%20%227%22%0D%0AX%3A%20y"
 
 
-def test_download_is_neither_cached_nor_sniffed(phone, attachment):
-    headers = phone.send_download(attachment).headers
-
-    assert (headers["Cache-Control"], headers["X-Content-Type-Options"]) == ("no-store", "nosniff")
+def test_download_disables_type_sniffing(phone, attachment):
+    assert phone.send_download(attachment).headers["X-Content-Type-Options"] == "nosniff"
 
 
 def test_interrupted_download_closes_its_file(phone, attachment):

@@ -1,41 +1,26 @@
 """Runs `uvicorn mendbook.main:app` as a process, with a real SMTP server."""
 
-import json
 import re
 from contextlib import ExitStack
 from email import message_from_string
 
 import pytest
 
-from dev.settings import create_dev_environment
-from tests.support.processes import run_python, start_process
+from tests.support.processes import run_python
 from tests.support.production_server import start_server_process
 from tests.support.responses import get_error, receive_close_code
 from tests.support.servers import open_listening_socket, open_websocket
+from tests.support.settings import create_environment
 from tests.support.social_sign_in import APPLE_CREDENTIALS
 
 EMAIL = "dana@example.com"
 
 
 @pytest.fixture
-def smtp_server():
-    with start_process(["node", "tests/support/smtpServer.mjs"]) as process:
-        yield process
-
-
-@pytest.fixture
 def start_production_server(database_url, tmp_path, smtp_server):
-    smtp_variables = {
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_PORT": smtp_server.stdout.readline().strip(),
-        "SMTP_SECURITY": "none",
-        "SMTP_USERNAME": "mendbook",
-        "SMTP_PASSWORD": "smtp password",
-    }
-
     def start_uvicorn(**overrides):
         listening_socket, http = resources.enter_context(open_listening_socket())
-        variables = smtp_variables | overrides
+        variables = smtp_server.variables | overrides
         process = start_server_process(listening_socket, database_url, tmp_path, **variables)
         return resources.enter_context(process), http
 
@@ -46,7 +31,7 @@ def start_production_server(database_url, tmp_path, smtp_server):
 def sign_in_by_email(http, smtp_server):
     """Return the delivered message, the code in its body, and the response to that code."""
     http.post("/auth/email/start", json={"email": EMAIL}).raise_for_status()
-    message = json.loads(smtp_server.stdout.readline())
+    message = smtp_server.receive_message()
     [code] = re.findall(r"\d{6}", message_from_string(message["content"]).get_payload())
     return message, code, http.post("/auth/email/verify", json={"email": EMAIL, "code": code})
 
@@ -105,10 +90,9 @@ def test_oversized_websocket_message_closes_with_1009(start_production_server):
     ("name", "value"),
     [("SESSION_SECRET", "short secret"), ("MEDIA_ENCRYPTION_KEY", "c2hvcnQga2V5")],
 )
-def test_invalid_secret_stops_startup_without_being_printed(tmp_path, name, value):
-    environment = create_dev_environment("postgresql:///unused", tmp_path, "https://example.com")
+def test_invalid_secret_stops_startup_without_being_printed(name, value):
 
-    exit_code, output = run_python(["-m", "mendbook.main"], environment | {name: value})
+    exit_code, output = run_python(["-m", "mendbook.main"], create_environment({name: value}))
 
     assert exit_code == 1
     assert output.startswith(f"Invalid environment variables. {name}: ")

@@ -1,9 +1,9 @@
 import pytest
 
-from dev.settings import create_dev_environment
 from mendbook.adapters.social_providers import create_identity_providers
 from mendbook.settings import Settings, load_settings
-from tests.support.social_sign_in import APPLE_CREDENTIALS, GOOGLE_CREDENTIALS, create_settings
+from tests.support.settings import create_environment, create_settings
+from tests.support.social_sign_in import APPLE_CREDENTIALS, GOOGLE_CREDENTIALS
 
 
 @pytest.mark.parametrize(
@@ -37,8 +37,7 @@ def test_apple_key_may_have_escaped_line_breaks():
     ],
 )
 def test_invalid_credentials_are_named_without_being_printed(monkeypatch, credentials, expected):
-    environment = create_dev_environment("postgresql:///unused", "unused", "https://example.com")
-    for name, value in (environment | credentials).items():
+    for name, value in create_environment(credentials).items():
         monkeypatch.setenv(name, value)
 
     with pytest.raises(SystemExit, match=expected) as exit_info:

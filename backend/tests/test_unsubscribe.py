@@ -14,8 +14,13 @@ def is_subscribed(phone):
     return phone.pull_page()["user"]["overdueEmailsEnabled"]
 
 
-def test_opening_the_link_shows_a_form_and_changes_nothing(server, phone, unsubscribe_url):
+def test_opening_the_link_shows_a_form(server, unsubscribe_url):
     assert '<form method="post">' in server.http.get(unsubscribe_url).text
+
+
+def test_opening_the_link_does_not_unsubscribe(server, phone, unsubscribe_url):
+    server.http.get(unsubscribe_url).raise_for_status()
+
     assert is_subscribed(phone)
 
 

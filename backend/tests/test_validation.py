@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.responses import get_error, get_invalid_fields
 from tests.support.rows import LATER, build_row, create_id
+from tests.support.strategies import UNSTORABLE_TEXTS
 
 TEXT_LIMITS = {
     ("units", "name"): 60,
@@ -38,7 +39,7 @@ def test_length_limit_counts_code_points(put_value, collection, field):
 
 
 @pytest.mark.parametrize(("collection", "field"), TEXT_LIMITS)
-@pytest.mark.parametrize("text", ["a\0b", "a\ud83db"], ids=["NUL", "lone surrogate"])
+@pytest.mark.parametrize("text", UNSTORABLE_TEXTS, ids=["NUL", "lone surrogate"])
 def test_text_that_cannot_be_stored_is_rejected(put_value, collection, field, text):
     assert get_invalid_fields(put_value(collection, field, text)) == [field]
 

@@ -1,5 +1,5 @@
 // An SMTP server on loopback. Prints its port, then one line of JSON per message.
-// Optional arguments: "starttls" or "tls", and a PEM file with the key and the certificate.
+// Arguments: "none", or "starttls" or "tls" and a PEM file with the key and the certificate.
 import { readFileSync } from "node:fs";
 import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";

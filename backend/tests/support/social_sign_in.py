@@ -11,14 +11,13 @@ import httpx2
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 
-from dev.settings import create_dev_environment
 from mendbook.adapters.openid_provider import ProviderEndpoints
 from mendbook.adapters.social_providers import AppleProvider, GoogleProvider
-from mendbook.settings import Settings
 from tests.support.concurrency import TIMEOUT_SECONDS
 from tests.support.phone import Phone
 from tests.support.processes import start_process
 from tests.support.servers import create_migrated_database, run_server
+from tests.support.settings import create_settings
 
 CODE_VERIFIER = "verifier-" * 5
 PROVIDER_LIFETIME_SECONDS = 600
@@ -34,11 +33,6 @@ APPLE_CREDENTIALS = {
         PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
     ).decode(),
 }
-
-
-def create_settings(credentials):
-    environment = create_dev_environment("postgresql:///unused", "unused", "https://example.com")
-    return Settings(**{name.lower(): value for name, value in (environment | credentials).items()})
 
 
 def create_providers(issuer):
