@@ -3,9 +3,8 @@ import { spawnSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
-import { fileURLToPath } from "node:url";
 
-const MOBILE_DIRECTORY = fileURLToPath(new URL("../mobile", import.meta.url));
+const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, "../mobile");
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, "dist");
 const PLATFORMS = ["ios", "android"];
 // A source map names each module by its path from the repository root.

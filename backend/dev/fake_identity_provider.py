@@ -1,4 +1,4 @@
-"""Stands in for Google and Apple: a page that signs in as any address typed into it."""
+"""A fake of Google and Apple: a page that signs in as any address typed into it."""
 
 from dataclasses import dataclass, replace
 from html import escape

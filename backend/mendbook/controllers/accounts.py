@@ -99,7 +99,7 @@ async def update_account(database: Database, owner_id: UUID, change: AccountUpda
 async def delete_account(services: Services, owner_id: UUID) -> list[ProviderToken]:
     """Remove every row and file, and return the provider tokens that remain to be revoked.
 
-    The id is kept, to tell other phones to clear themselves.
+    The id is kept, so that other phones receive `account_deleted` and remove their local data.
     """
     async with services.database.begin() as connection:
         await lock_account(connection, owner_id)

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mendbook.controllers.accounts import find_or_create_user
 from mendbook.controllers.keyed_hash import compute_keyed_hash
-from mendbook.controllers.rate_limiting import RateLimit, count_request, uncount_request
+from mendbook.controllers.rate_limiting import RateLimit, count_request, decrement_request_count
 from mendbook.controllers.sessions import create_session
 from mendbook.database.models import sign_in_codes
 from mendbook.errors import InvalidCodeError, MailUnavailableError
@@ -37,7 +37,7 @@ async def send_sign_in_code(services: Services, email: str) -> None:
         await services.mailer.send_message(compose_code_message(email, code))
     except MailUnavailableError:
         for limit in ADDRESS_LIMITS:
-            await uncount_request(services.database, limit, email_hash)
+            await decrement_request_count(services.database, limit, email_hash)
         raise
 
     values = {

@@ -44,7 +44,7 @@ async def count_request(database: Database, limit: RateLimit, subject_hash: str)
         raise RateLimitedError(math.ceil((counter.expires_at - now).total_seconds()))
 
 
-async def uncount_request(database: Database, limit: RateLimit, subject_hash: str) -> None:
+async def decrement_request_count(database: Database, limit: RateLimit, subject_hash: str) -> None:
     async with database.connect() as connection:
         await connection.execute(
             update(rate_limits)

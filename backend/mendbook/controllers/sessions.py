@@ -83,7 +83,7 @@ def decode_token(session_secret: SecretStr, token: str) -> tuple[UUID, UUID]:
 
 async def revoke_session(database: Database, caller: Caller) -> None:
     async with database.begin() as connection:
-        # Takes over from the session's last_used_at as evidence of a sync, for the overdue email.
+        # The overdue email job reads this once the session and its last_used_at are deleted.
         await connection.execute(
             update(users)
             .where(users.c.id == caller.user.id)

@@ -1,4 +1,4 @@
-"""Social sign-in is two code flows: the server's with the provider, inside the app's with us."""
+"""Two nested authorization code flows: app to server, and server to provider."""
 
 import secrets
 from datetime import UTC, datetime, timedelta

@@ -85,7 +85,7 @@ users = Table(
     metadata,
     Column("id", Uuid, primary_key=True),
     Column("email", Text, nullable=False, unique=True),
-    # False while only a provider that is not authoritative for the address has vouched for it.
+    # False while only a provider that is not authoritative for the address has verified it.
     Column("is_email_confirmed", Boolean, nullable=False, server_default="true"),
     Column("currency", Text, nullable=False),
     Column("overdue_emails_enabled", Boolean, nullable=False, server_default="true"),

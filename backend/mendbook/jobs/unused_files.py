@@ -1,7 +1,7 @@
 """Removes the files that an interrupted deletion or upload left behind.
 
 A missing row does not prove that a file is unused: the database may be a restored backup or the
-wrong one. So a file is removed only if its deletion is on record, or if it was written during a
+wrong one. So a file is removed only if its deletion is recorded, or if it was written during a
 period of which the database has lost nothing.
 """
 

@@ -22,7 +22,7 @@ class PublicRoute(APIRoute):
     max_body_bytes = MAX_FORM_BYTES
 
     async def authorize_request(self, request: Request) -> None:
-        """Admit every caller."""
+        """Require no authorization."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()

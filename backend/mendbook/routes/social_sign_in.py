@@ -32,11 +32,11 @@ class BrowserRoute(PublicRoute):
         async def redirect_on_error(request: Request) -> Response:
             try:
                 return await handle_request(request)
-            except ApiError as error:
-                error_type = (
-                    type(error) if isinstance(error, SocialSignInError) else SocialSignInError
-                )
-                return redirect_to_app(await get_services(request), error=error_type.code)
+            except SocialSignInError as error:
+                error_code = error.code
+            except ApiError:
+                error_code = SocialSignInError.code
+            return redirect_to_app(await get_services(request), error=error_code)
 
         return redirect_on_error
 

@@ -8,7 +8,7 @@ from mendbook.schemas.fields import ApiModel, Currency, EmailText, Instant, Shor
 
 
 def normalize_email(text: str) -> str:
-    # test_environment skips DNS lookups and admits the .test domains of a staging mail server.
+    # test_environment skips DNS lookups and allows the .test domains of a staging mail server.
     address = validate_email(text.strip(), allow_smtputf8=False, test_environment=True)
     # A mail header would decode it as an RFC 2047 encoded word, and so name another recipient.
     if "=?" in address.local_part:
