@@ -3,6 +3,7 @@ import IconButton from "../../components/common/IconButton";
 import Notice from "../../components/common/Notice";
 import ScrollScreen from "../../components/common/ScrollScreen";
 import TitleBar from "../../components/common/TitleBar";
+import { useDiscardConfirmation } from "../../components/common/useDiscardConfirmation";
 import { useFormExit } from "../../components/common/useFormExit";
 import { DEFAULT_CHOICES, getAnswer } from "../../import/choices";
 import { t } from "../../locales/i18n";
@@ -24,11 +25,17 @@ export default function ImportReview({ spreadsheet, choices, onChange, onImport,
     (question) => getAnswer(question, choices) === undefined,
   ).length;
   const choiceProps = { choices, onChange };
-  useFormExit(choices !== DEFAULT_CHOICES);
+  const hasChanges = choices !== DEFAULT_CHOICES;
+  const confirmDiscard = useDiscardConfirmation();
+  useFormExit(hasChanges);
+
+  async function changeFile() {
+    if (!hasChanges || (await confirmDiscard())) onChooseFile();
+  }
 
   const footer =
     items.length === 0 ? (
-      <Button label={t("importing.review.chooseAnother")} onPress={onChooseFile} />
+      <Button label={t("importing.review.chooseAnother")} onPress={changeFile} />
     ) : (
       <Button
         label={
@@ -52,7 +59,7 @@ export default function ImportReview({ spreadsheet, choices, onChange, onImport,
           <IconButton
             icon="folder-open-outline"
             label={t("importing.review.changeFile")}
-            onPress={onChooseFile}
+            onPress={changeFile}
           />
         </TitleBar>
       }

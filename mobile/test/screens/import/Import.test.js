@@ -216,13 +216,33 @@ describe("importing", () => {
   });
 });
 
-test("asks before leaving a review with an answered question", async () => {
-  await reviewFile("repairs.csv", "Date,Unit,Work,Cost\n03/04/2026,2B,Tap,85");
-  await pressControl("Mar 4, 2026", "radio");
+describe("a review with an answered question", () => {
+  beforeEach(async () => {
+    await reviewFile("repairs.csv", "Date,Unit,Work,Cost\n03/04/2026,2B,Tap,85");
+    await pressControl("Mar 4, 2026", "radio");
+  });
 
-  await pressControl("Back");
+  test.each(["Back", "Change file"])("asks before %s discards the answer", async (buttonName) => {
+    await pressControl(buttonName);
 
-  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  test("keeps the answer when a change of file is declined", async () => {
+    await pressControl("Change file");
+    await pressControl("Keep editing");
+
+    expect(screen.getByRole("radio", { name: "Mar 4, 2026" })).toBeChecked();
+  });
+
+  test("opens another file when the change is confirmed", async () => {
+    phone.device.documentPicker.queueDocument("other.csv", readSample("personal-log.csv"));
+
+    await pressControl("Change file");
+    await pressControl("Discard");
+
+    expect(await screen.findByText("other.csv")).toBeOnTheScreen();
+  });
 });
 
 test("offers the day-first reading of a date first in the UK", async () => {
