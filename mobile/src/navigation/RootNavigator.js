@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
 import FailureScreen from "../components/common/FailureScreen";
+import { useFeedback } from "../context/FeedbackContext";
 import { usePalette } from "../context/PaletteContext";
 import { useAppStore } from "../context/StoreContext";
 import { t } from "../locales/i18n";
@@ -31,6 +32,7 @@ function createNavigationTheme(palette) {
 
 export default function RootNavigator() {
   const palette = usePalette();
+  const { cancelConfirmation } = useFeedback();
   const status = useAppStore((state) => state.status);
   const start = useAppStore((state) => state.start);
   const motionOptions = useReducedMotion() && REDUCED_MOTION_OPTIONS;
@@ -47,7 +49,13 @@ export default function RootNavigator() {
   }
 
   return (
-    <NavigationContainer theme={createNavigationTheme(palette)} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={createNavigationTheme(palette)}
+      documentTitle={{ enabled: false }}
+      // An alert or a finished save can navigate while a dialog is open, and its answer would then
+      // act on another screen.
+      onStateChange={cancelConfirmation}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, ...motionOptions }}>
         {status === "signedIn" ? (
           <>

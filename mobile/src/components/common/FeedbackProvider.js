@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 import { FeedbackContext } from "../../context/FeedbackContext";
 import ConfirmDialog from "./ConfirmDialog";
@@ -17,9 +17,13 @@ export default function FeedbackProvider({ children }) {
         Keyboard.dismiss();
         return new Promise((resolve) => setConfirmation({ request, resolve }));
       },
+      cancelConfirmation: () => setConfirmation(null),
     }),
     [],
   );
+
+  // A confirmation that closes without an answer resolves to false.
+  useEffect(() => () => confirmation?.resolve(false), [confirmation]);
 
   function handleAnswer(answer) {
     setConfirmation(null);
