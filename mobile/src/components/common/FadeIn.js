@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { ANIMATION_DURATION_MS } from "../../styles/tokens";
 
-/** Fades in on mount from `offsetY` below. withTiming honours the reduced-motion setting. */
+/** Fades in on mount from `offsetY` below. withTiming honors the reduced-motion setting. */
 export default function FadeIn({ offsetY = 0, style, ...viewProps }) {
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({

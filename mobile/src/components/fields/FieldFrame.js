@@ -3,11 +3,11 @@ import AppText from "../common/AppText";
 import { useAnnouncement } from "../common/useAnnouncement";
 
 /** Puts a label above an input, and its `error` message or `hint` below. */
-export default function FieldFrame({ label, hint, error, style, children }) {
+export default function FieldFrame({ label, hint, error, children }) {
   useAnnouncement(error);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       {Boolean(label) && <AppText variant="label">{label}</AppText>}
       {children}
       {Boolean(error) && (

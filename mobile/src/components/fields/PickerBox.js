@@ -7,15 +7,7 @@ import { useIsLargeText } from "../common/useIsLargeText";
 import { createFieldBoxStyles } from "./fieldBoxStyles";
 
 /** A field-shaped button that shows `valueText` and opens a picker. */
-export default function PickerBox({
-  label,
-  valueText,
-  icon,
-  hasIcon = true,
-  isPlaceholder,
-  isInvalid,
-  onPress,
-}) {
+export default function PickerBox({ label, valueText, icon, hasIcon = true, isInvalid, onPress }) {
   const boxStyles = useStyles(createFieldBoxStyles);
   const showsIcon = !useIsLargeText() && hasIcon;
 
@@ -31,12 +23,7 @@ export default function PickerBox({
       style={[boxStyles.box, isInvalid && boxStyles.invalid]}
     >
       {showsIcon && icon && <Icon name={icon} size={20} color="textPrimary" />}
-      <AppText
-        variant="field"
-        color={isPlaceholder ? "textSecondary" : "textPrimary"}
-        numberOfLines={2}
-        style={styles.value}
-      >
+      <AppText variant="field" numberOfLines={2} style={styles.value}>
         {valueText}
       </AppText>
       {showsIcon && !icon && <Icon name="chevron-down" size={18} color="textSecondary" />}

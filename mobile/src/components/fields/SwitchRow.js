@@ -7,7 +7,7 @@ import ListRow from "../common/ListRow";
 const THUMB_TRAVEL = 20;
 
 /** A row that toggles as a whole; not bound to a form. */
-export default function SwitchRow({ label, hint, icon, value, onChange, disabled }) {
+export default function SwitchRow({ label, hint, icon, value, onChange }) {
   const styles = useStyles(createStyles);
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -21,7 +21,6 @@ export default function SwitchRow({ label, hint, icon, value, onChange, disabled
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      disabled={disabled}
       icon={icon}
       title={label}
       subtitle={hint}

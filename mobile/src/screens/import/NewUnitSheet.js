@@ -8,14 +8,16 @@ import { createRequiredTextSchema } from "../../domain/fieldSchemas";
 import { MAX_UNIT_NAME_LENGTH } from "../../domain/limits";
 import { t } from "../../locales/i18n";
 
-const schema = z.object({
-  name: createRequiredTextSchema(MAX_UNIT_NAME_LENGTH, t("unitForm.nameRequired")),
-});
+function createNameSchema() {
+  return z.object({
+    name: createRequiredTextSchema(MAX_UNIT_NAME_LENGTH, t("unitForm.nameRequired")),
+  });
+}
 
 /** Asks for the name of a unit, which is created only when the import runs. */
 export default function NewUnitSheet({ onSubmit, onClose }) {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createNameSchema()),
     defaultValues: { name: "" },
   });
   const submitName = handleSubmit(({ name }) => onSubmit(name));

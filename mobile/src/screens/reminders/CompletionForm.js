@@ -27,7 +27,7 @@ import { t } from "../../locales/i18n";
 import { selectRecords } from "../../store/selectors";
 import { TEMPLATE_ICONS } from "../../styles/icons";
 import ContractorField from "../records/form/ContractorField";
-import { resolveContractor } from "../records/form/saveSubmission";
+import { planContractorLink } from "../records/form/contractorLink";
 
 /** Marks `reminder` done today and, unless that is switched off, logs a record linked to it. */
 export default function CompletionForm({ reminder }) {
@@ -60,19 +60,15 @@ export default function CompletionForm({ reminder }) {
 
   function listRecordWrites(id, values) {
     const state = store.getState();
-    const contractor = resolveContractor(state, values, ids.createId);
+    const { contractorId, contractorWrites } = planContractorLink(state, values, ids.createId);
     const fields = {
       ...createCompletionRecord(reminder, today, lastRecord),
       id,
       costCents: values.costCents,
-      contractorId: contractor?.id ?? null,
+      contractorId,
       notes: values.notes,
     };
-    const writes = [{ collection: "records", fields }];
-    if (contractor && !state.contractors.has(contractor.id)) {
-      writes.unshift({ collection: "contractors", fields: contractor });
-    }
-    return writes;
+    return [...contractorWrites, { collection: "records", fields }];
   }
 
   async function submitCompletion(values) {

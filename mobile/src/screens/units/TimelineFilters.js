@@ -2,19 +2,15 @@ import { useState } from "react";
 import Chip from "../../components/common/Chip";
 import ChipRow from "../../components/common/ChipRow";
 import OptionSheet from "../../components/common/OptionSheet";
-import { CATEGORIES, STATUSES } from "../../domain/recordOptions";
+import { STATUSES } from "../../domain/recordOptions";
 import { t } from "../../locales/i18n";
-import { CATEGORY_ICONS } from "../../styles/icons";
+import { listCategoryOptions } from "../records/categoryOptions";
 
 export default function TimelineFilters({ filter, onChange }) {
   const [isCategorySheetOpen, setIsCategorySheetOpen] = useState(false);
   const categoryOptions = [
     { value: null, label: t("timeline.allCategories"), icon: "apps-outline" },
-    ...CATEGORIES.map((value) => ({
-      value,
-      label: t(`category.${value}`),
-      icon: CATEGORY_ICONS[value],
-    })),
+    ...listCategoryOptions(),
   ];
 
   return (

@@ -8,9 +8,9 @@ import ChipField from "../../../components/fields/ChipField";
 import TextField from "../../../components/fields/TextField";
 import { MAX_ATTACHMENT_COUNT } from "../../../domain/limits";
 import { isDraftAttachment } from "../../../domain/recordDrafts";
-import { CATEGORIES, STATUSES } from "../../../domain/recordOptions";
+import { STATUSES } from "../../../domain/recordOptions";
 import { t } from "../../../locales/i18n";
-import { CATEGORY_ICONS } from "../../../styles/icons";
+import { listCategoryOptions } from "../categoryOptions";
 import { useAttachmentPicker } from "../useAttachmentPicker";
 import { useAttachments } from "../useAttachments";
 import AttachmentsField from "./AttachmentsField";
@@ -134,11 +134,7 @@ export default function RecordForm({ draftForm, isRestored, onStartOver }) {
           control={control}
           name="category"
           label={t("quickLog.category")}
-          options={CATEGORIES.map((value) => ({
-            value,
-            label: t(`category.${value}`),
-            icon: CATEGORY_ICONS[value],
-          }))}
+          options={listCategoryOptions()}
           onSelect={() => setValue("isCategoryChosen", true)}
         />
         <FormSection ref={registerSection("contractorName")}>

@@ -1,32 +1,21 @@
 import { noop } from "es-toolkit";
 import { pickChangedFields } from "../../../domain/changedFields";
 import { listDraftAttachments } from "../../../domain/recordDrafts";
-import { NEW_CONTRACTOR_ID } from "../../../domain/recordForm";
-import { findContractorByName } from "../../../domain/recordSuggestions";
-import { selectContractors } from "../../../store/selectors";
-
-/** Returns the contractor to link: a stored row, the fields of a new one, or undefined. */
-export function resolveContractor(state, { contractorId, contractorName }, createId) {
-  if (contractorId !== NEW_CONTRACTOR_ID) return state.contractors.get(contractorId);
-  if (!contractorName) return undefined;
-  const contractor = findContractorByName(selectContractors(state), contractorName);
-  return contractor ?? { id: createId(), name: contractorName };
-}
+import { planContractorLink } from "./contractorLink";
 
 /** The first share is saved as `recordId`, with only its changes if there is an `initialRecord`. */
 async function writeRows(state, { submission, originals, createId }, recordId, initialRecord) {
   const { shares, contractorName, ...commonFields } = submission;
-  const contractor = resolveContractor(state, submission, createId);
-  const contractorId = contractor?.id ?? null;
+  const { contractorId, contractorWrites } = planContractorLink(state, submission, createId);
   const records = shares.map((share, index) => ({
     id: index === 0 ? recordId : createId(),
     ...pickChangedFields({ ...commonFields, contractorId, ...share }, initialRecord),
   }));
 
-  const writes = records.map((fields) => ({ collection: "records", fields }));
-  if (contractor && !state.contractors.has(contractorId)) {
-    writes.unshift({ collection: "contractors", fields: contractor });
-  }
+  const writes = [
+    ...contractorWrites,
+    ...records.map((fields) => ({ collection: "records", fields })),
+  ];
 
   const copies = [];
   try {
