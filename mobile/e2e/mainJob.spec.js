@@ -8,6 +8,7 @@ test("a repair logged offline survives a restart and is exported from a second p
   phone,
   openPhone,
 }, testInfo) => {
+  await phone.setClock("2026-12-14T10:00");
   const email = await phone.signInWithForm();
   await page.getByRole("button", { name: "Add unit" }).click();
   await page.getByRole("textbox", { name: "Name" }).fill("Unit 2B");
@@ -26,6 +27,7 @@ test("a repair logged offline survives a restart and is exported from a second p
   await phone.waitForSync();
 
   const secondPhone = await openPhone();
+  await secondPhone.setClock("2026-12-14T10:00");
   await secondPhone.signInWithForm(email);
   await secondPhone.page.getByRole("tab", { name: "Spending" }).click();
   await secondPhone.page.getByRole("button", { name: "Export" }).click();

@@ -24,6 +24,8 @@ test("the dev panel shows the sign-in code beside the phone frame", async ({ pho
   await page.setViewportSize({ width: 1200, height: 900 });
   await page.reload();
   const app = page.frameLocator("iframe");
+  // The provider buttons move the form when they load, and a click during that move is lost.
+  await app.getByRole("button", { name: "Continue with Google" }).waitFor();
 
   await app.getByRole("textbox", { name: "Email" }).fill("panel@example.com");
   await app.getByRole("button", { name: "Email me a code" }).click();

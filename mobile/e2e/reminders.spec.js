@@ -1,6 +1,6 @@
+import { getButton } from "./support/recordSteps";
 import { expect, test } from "./support/test";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
 
 /** Signs in at `dateTime` with one unit, and opens the Reminders tab. */
