@@ -2,9 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { createSignedInStore } from "../support/createSignedInStore";
 import { enterText, pressControl, pressTab, renderApp } from "../support/renderApp";
 import { addRecord, addReminder, addUnit } from "../support/sampleRows";
+import { listRows } from "./storeRows";
 
 let phone;
-const getUnits = () => [...phone.store.getState().units.values()];
 
 beforeEach(async () => {
   phone = await createSignedInStore();
@@ -118,7 +118,9 @@ describe("a unit with records", () => {
     await enterText("Name", "Unit 2C");
     await pressControl("Save unit");
 
-    expect(getUnits()).toMatchObject([{ name: "Unit 2C", address: "14 Alder Street" }]);
+    expect(listRows(phone, "units")).toMatchObject([
+      { name: "Unit 2C", address: "14 Alder Street" },
+    ]);
   });
 
   test("states its record count and total before deletion", async () => {
@@ -143,7 +145,7 @@ describe("a unit with records", () => {
     await pressControl(/Unit 2B/);
     await pressControl("Restore");
 
-    expect(getUnits()).toMatchObject([{ archived: false }]);
+    expect(listRows(phone, "units")).toMatchObject([{ archived: false }]);
   });
 
   test("says so when it is deleted while open", async () => {

@@ -2,6 +2,10 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import App from "../../App";
 
+// Timers advance only while a query waits. Real ones would fire outside `act`, and on a busy
+// machine could dismiss a toast or time out a query.
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+
 /** Renders the whole app on `phone` (see createSignedInStore) and waits for its first screen. */
 export async function renderApp({ device }) {
   render(<App device={device} />);

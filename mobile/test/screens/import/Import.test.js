@@ -5,6 +5,7 @@ import { createRepairLog } from "../../import/createRepairLog";
 import { createSignedInStore, relaunchApp } from "../../support/createSignedInStore";
 import { enterText, pressControl, renderApp } from "../../support/renderApp";
 import { addUnit } from "../../support/sampleRows";
+import { listRows } from "../storeRows";
 
 let phone;
 
@@ -12,8 +13,6 @@ beforeEach(async () => {
   phone = await createSignedInStore();
   phone.device.network.setOnline(false);
 });
-
-const listRows = (collection) => [...phone.store.getState()[collection].values()];
 
 function readSample(fileName) {
   return new Uint8Array(readFileSync(path.join(__dirname, "../../import/fixtures", fileName)));
@@ -43,7 +42,7 @@ function holdSecondBatch() {
   const resumed = new Promise((resolve) => (resume = resolve));
   phone.store.setState({
     async saveRows(saves) {
-      if (listRows("records").length > 0) await resumed;
+      if (listRows(phone, "records").length > 0) await resumed;
       return saveRows(saves);
     },
   });
@@ -83,7 +82,7 @@ describe("the review", () => {
     await reviewFile("personal-log.csv");
 
     expect(screen.getByText("$1,344.49")).toBeOnTheScreen();
-    expect(listRows("records")).toEqual([]);
+    expect(listRows(phone, "records")).toEqual([]);
   });
 
   test("shows each unreadable row with its number and cause", async () => {
@@ -108,8 +107,8 @@ describe("the review", () => {
     await pressControl("Apr 3, 2026", "radio");
     await pressControl("Import 1 record");
 
-    expect(listRows("records")).toMatchObject([{ date: "2026-04-03" }]);
-    expect(listRows("units")).toMatchObject([{ name: "Garage" }]);
+    expect(listRows(phone, "records")).toMatchObject([{ date: "2026-04-03" }]);
+    expect(listRows(phone, "units")).toMatchObject([{ name: "Garage" }]);
   });
 
   test("merges a spelling into an existing unit", async () => {
@@ -121,7 +120,7 @@ describe("the review", () => {
     await pressControl("Same as Unit 2B", "radio");
     await pressControl("Import 1 record");
 
-    expect(listRows("records")).toMatchObject([{ unitId: unit.id }]);
+    expect(listRows(phone, "records")).toMatchObject([{ unitId: unit.id }]);
   });
 
   test("adds a category to the total when it is turned on", async () => {
@@ -141,7 +140,7 @@ describe("the review", () => {
     await pressControl("Leave out", "radio");
     await pressControl("Import 5 records");
 
-    expect(listRows("contractors")).toEqual([]);
+    expect(listRows(phone, "contractors")).toEqual([]);
   });
 
   test("imports the selected sheets of a workbook as units", async () => {
@@ -152,7 +151,7 @@ describe("the review", () => {
     await pressControl("1A", "switch");
     await pressControl("Import 2 records");
 
-    expect(listRows("units")).toMatchObject([{ name: "Garden Cottage" }]);
+    expect(listRows(phone, "units")).toMatchObject([{ name: "Garden Cottage" }]);
   });
 
   test("says that a file imported earlier has nothing new", async () => {
@@ -212,7 +211,7 @@ describe("importing", () => {
     await screen.findByText(/5 records, 2 units, 1 contractor/);
     await pressControl("Remove them");
 
-    expect(listRows("records")).toEqual([]);
+    expect(listRows(phone, "records")).toEqual([]);
   });
 });
 

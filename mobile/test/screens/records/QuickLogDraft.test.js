@@ -3,10 +3,10 @@ import { MAX_UPLOAD_BYTES } from "../../../src/domain/limits";
 import { listDrafts } from "../../../src/domain/recordDrafts";
 import { enterText, pressControl, pressTab } from "../../support/renderApp";
 import { addRecord } from "../../support/sampleRows";
+import { listRows } from "../storeRows";
 import {
   changeOnOtherPhone,
   createPhoneWithUnits,
-  listRows,
   openQuickLog,
   openRecordDetail,
   restartApp,
@@ -204,11 +204,8 @@ describe("the draft of an edit", () => {
 });
 
 describe("typing with no pause", () => {
-  afterEach(() => jest.useRealTimers());
-
   test("stores a draft", async () => {
     await openQuickLog(phone);
-    jest.useFakeTimers();
 
     for (const text of ["L", "Le", "Lea", "Leak"]) {
       await enterText(TITLE_LABEL, text);

@@ -5,10 +5,10 @@ import { createSignedInStore } from "../../support/createSignedInStore";
 import { createErrorResponse } from "../../support/inMemoryServer";
 import { pressControl } from "../../support/renderApp";
 import { addAttachment, addContractor, addRecord } from "../../support/sampleRows";
+import { listRows } from "../storeRows";
 import {
   changeOnOtherPhone,
   createPhoneWithUnits,
-  listRows,
   openRecordDetail,
   takePicture,
 } from "./recordSteps";

@@ -5,8 +5,6 @@ import { addUnit } from "../../support/sampleRows";
 
 export const TITLE_LABEL = "What needed fixing?";
 
-export const listRows = ({ store }, collection) => [...store.getState()[collection].values()];
-
 /** Returns a signed-in phone with a unit for each name. The first is `phone.unit`. */
 export async function createPhoneWithUnits(names = ["Unit 2B"]) {
   const phone = await createSignedInStore();

@@ -1,0 +1,1 @@
+export const listRows = ({ store }, collection) => [...store.getState()[collection].values()];
