@@ -9,7 +9,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
  *
  * @param {object} transport The device's `transport`.
  * @param {object} [session] Omitted for the sign-in routes.
- * @param {() => Promise<string | null>} session.getToken
+ * @param {() => Promise<string | null>} session.getSessionToken
  * @param {AbortSignal} session.signal Cancels every request and drops late responses.
  * @param {(code: string) => void} session.onUnauthorized
  */
@@ -22,7 +22,7 @@ export function createHttpClient(transport, session) {
   });
 
   httpClient.interceptors.request.use(async (config) => {
-    const token = await session?.getToken();
+    const token = await session?.getSessionToken();
     if (token) config.headers.Authorization = `Bearer ${token}`;
     return config;
   });

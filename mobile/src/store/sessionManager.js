@@ -34,9 +34,9 @@ export function createSessionManager({ device, set, get }) {
   function createSession({ namespace, replica, token }) {
     const abortController = new AbortController();
     const session = { device, namespace, replica, abortController };
-    session.getToken = async () => (token ??= await device.secureStorage.readSessionToken());
+    session.getSessionToken = async () => (token ??= await device.secureStorage.readSessionToken());
     session.httpClient = createHttpClient(device.transport, {
-      getToken: session.getToken,
+      getSessionToken: session.getSessionToken,
       signal: abortController.signal,
       onUnauthorized(code) {
         endSession(session, code === "account_deleted" ? "accountDeleted" : "expired").catch(noop);

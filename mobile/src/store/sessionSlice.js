@@ -40,7 +40,7 @@ export function createSessionSlice({ device, sessions }) {
     async signOut() {
       const session = sessions.getSession();
       if (!session) return;
-      const token = await session.getToken().catch(noop);
+      const token = await session.getSessionToken().catch(noop);
       await sessions.endSession(session, null);
       // Not awaited, so sign-out works offline. The phone no longer has the token either way.
       if (token) revokeToken(anonymousClient, token).catch(noop);

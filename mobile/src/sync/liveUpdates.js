@@ -7,7 +7,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
  * Keeps a WebSocket open and calls `requestSync` on each signal. The server also signals on
  * connection, which covers whatever changed while disconnected. Returns a disconnect function.
  */
-export function connectLiveUpdates({ device, httpClient, getToken }, requestSync) {
+export function connectLiveUpdates({ device, httpClient, getSessionToken }, requestSync) {
   let socket = null;
   let reconnectTimer = null;
   let failureCount = 0;
@@ -20,7 +20,7 @@ export function connectLiveUpdates({ device, httpClient, getToken }, requestSync
   }
 
   async function openSocket() {
-    const token = await getToken();
+    const token = await getSessionToken();
     if (isDisconnected) return;
     socket = device.transport.openWebSocket(getUpdatesUrl(httpClient));
     socket.onopen = () => {

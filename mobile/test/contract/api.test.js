@@ -43,7 +43,7 @@ describe.each([
     await startEmailSignIn(anonymousClient, email);
     const body = { email, code: await target.getSignInCode(email), currency: "CAD" };
     const { token } = await verifyEmailCode(anonymousClient, body);
-    const session = { getToken: async () => token, onUnauthorized() {} };
+    const session = { getSessionToken: async () => token, onUnauthorized() {} };
     Object.assign(context, {
       email,
       signInCode: body.code,

@@ -15,7 +15,10 @@ function createClientThatReceives(response, session) {
 }
 
 test("sends the session's token as a bearer header", async () => {
-  const httpClient = createClientThatReceives({ status: 204 }, { getToken: async () => "abc" });
+  const httpClient = createClientThatReceives(
+    { status: 204 },
+    { getSessionToken: async () => "abc" },
+  );
 
   expect((await httpClient.get("/sync")).config.headers.Authorization).toBe("Bearer abc");
 });

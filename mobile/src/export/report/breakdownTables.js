@@ -40,7 +40,7 @@ export function renderImprovementTable({ improvements, summary }, { formatter })
     rows: improvements.map(({ number, record, unit, property }) =>
       renderRow(columns, [
         number,
-        formatter.formatDate(record.date),
+        formatter.formatReportDate(record.date),
         record.title,
         unit.name,
         property.name,

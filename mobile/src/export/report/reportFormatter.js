@@ -13,6 +13,6 @@ export function createReportFormatter({ range, user }, languageTag) {
     formatMoney: (cents) => formatMoney(cents, { languageTag, currency: user.currency }),
     formatFullDate: (date) => formatCalendarDate(date, languageTag),
     /** Omits the year when the whole range lies in one year. */
-    formatDate: memoize((date) => formatCalendarDate(date, languageTag, dateStyle)),
+    formatReportDate: memoize((date) => formatCalendarDate(date, languageTag, dateStyle)),
   };
 }

@@ -16,7 +16,7 @@ import { renderUnitTable } from "./unitTable";
 function renderHeader({ summary, unitGroups, recordCount }, { formatter, range, user }) {
   const scope = [
     t("exportFile.range", {
-      start: formatter.formatDate(range.start),
+      start: formatter.formatReportDate(range.start),
       end: formatter.formatFullDate(range.end),
     }),
     t("common.unitCount", { count: unitGroups.length }),

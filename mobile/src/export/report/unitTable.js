@@ -58,7 +58,7 @@ function renderRecord(columns, entry, context) {
   const { record } = entry;
   const cells = [
     entry.number,
-    formatter.formatDate(record.date),
+    formatter.formatReportDate(record.date),
     renderWork(entry, formatter),
     entry.contractor?.name,
     describeReceipts(entry, context),
