@@ -23,6 +23,7 @@ export function buildSearchIndex(records, units, contractors) {
 
   const entries = sortRecordsNewestFirst(records).map((record) => ({
     record,
+    costCents: record.costCents,
     amountText: formatPlainAmount(record.costCents, "."),
     text: [
       foldRecordText(record),
@@ -51,17 +52,15 @@ function getAmountPrefix(term, decimalSeparator) {
   return term.replace(/[.,]/g, (separator) => (separator === decimalSeparator ? "." : ""));
 }
 
-function filterByTerm(entries, term, decimalSeparator) {
-  if (!/\d/.test(term)) return entries.filter((entry) => entry.text.includes(term));
+function createTermPredicate(term, decimalSeparator) {
+  if (!/\d/.test(term)) return (entry) => entry.text.includes(term);
 
   const { cents } = parseAmount(term, decimalSeparator);
   const amountPrefix = getAmountPrefix(term, decimalSeparator);
-  return entries.filter(
-    (entry) =>
-      entry.text.includes(term) ||
-      entry.record.costCents === cents ||
-      (amountPrefix !== null && entry.amountText.startsWith(amountPrefix)),
-  );
+  return (entry) =>
+    entry.text.includes(term) ||
+    entry.costCents === cents ||
+    (amountPrefix !== null && entry.amountText.startsWith(amountPrefix));
 }
 
 /** Returns the records that match every word of `query`, newest first. */
@@ -69,9 +68,13 @@ export function searchRecords(searchIndex, query, decimalSeparator) {
   const foldedQuery = foldText(query.replace(CURRENCY_SYMBOL, ""));
   if (foldedQuery === "") return [];
 
-  let { entries } = searchIndex;
-  for (const term of splitTerms(foldedQuery, searchIndex.unitNames)) {
-    entries = filterByTerm(entries, term, decimalSeparator);
-  }
-  return entries.map((entry) => entry.record);
+  const isMatch = splitTerms(foldedQuery, searchIndex.unitNames)
+    .map((term) => createTermPredicate(term, decimalSeparator))
+    .reduce((first, second) => (entry) => first(entry) && second(entry));
+  // A large index exceeds the processor's cache, so it is read in a single pass.
+  const records = [];
+  searchIndex.entries.forEach((entry) => {
+    if (isMatch(entry)) records.push(entry.record);
+  });
+  return records;
 }

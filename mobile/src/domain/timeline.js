@@ -8,21 +8,27 @@ import { getSignedCents } from "./totals";
 export function buildTimelineItems(sortedRecords) {
   const items = [];
   let heading = null;
-  sortedRecords.forEach((record, index) => {
-    const isFirst = index === 0 || items.at(-1).isLast;
+  let lastItem = null;
+  sortedRecords.forEach((record) => {
+    const isFirst = heading === null || !record.date.startsWith(heading.key);
     if (isFirst) {
       heading = { type: "month", key: getMonthKey(record.date), totalCents: 0 };
       items.push(heading);
+    } else {
+      lastItem.isLast = false;
     }
     heading.totalCents += getSignedCents(record);
-    const isLast = !sortedRecords[index + 1]?.date.startsWith(heading.key);
-    items.push({ type: "record", key: record.id, record, isFirst, isLast });
+    lastItem = { type: "record", key: record.id, record, isFirst, isLast: true };
+    items.push(lastItem);
   });
   return items;
 }
 
 /** Returns the records whose values equal `fields`. A null value matches every record. */
 export function filterByFields(records, fields) {
-  const conditions = Object.entries(fields).filter(([, value]) => value !== null);
-  return records.filter((record) => conditions.every(([name, value]) => record[name] === value));
+  let matches = records;
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== null) matches = matches.filter((record) => record[name] === value);
+  }
+  return matches;
 }

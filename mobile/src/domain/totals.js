@@ -4,11 +4,8 @@ export function getSignedCents(record) {
   return record.isRefund ? 0 - record.costCents : record.costCents;
 }
 
-/** @param {Iterable<object>} records */
 export function sumCents(records) {
-  let totalCents = 0;
-  for (const record of records) totalCents += getSignedCents(record);
-  return totalCents;
+  return records.reduce((totalCents, record) => totalCents + getSignedCents(record), 0);
 }
 
 /** Returns a Map from `getKey(record)` to the total of the records with that key. */
