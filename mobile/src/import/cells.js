@@ -7,12 +7,15 @@ import { sanitizeText } from "../domain/text";
  * @typedef {{name: string | null, rows: Row[]}} Sheet Has no blank rows. Text files have no name.
  */
 
+// Such text has nothing to sanitize or normalize.
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 export function normalizeLineBreaks(text) {
   return text.replace(/\r\n?/g, "\n");
 }
 
 export function normalizeCellText(text) {
-  return text === "" ? text : sanitizeText(text).normalize("NFC");
+  return PRINTABLE_ASCII.test(text) ? text.trim() : sanitizeText(text).normalize("NFC");
 }
 
 export function isFilled(cell) {

@@ -1,6 +1,6 @@
 // An import key is "occurrence|origin|date|cents|title", and at most 200 characters long. It holds
 // only what the file says, so it still matches after the record or its unit is edited.
-import { memoize } from "es-toolkit";
+import { memoize, partition } from "es-toolkit";
 import { foldText, truncateCodePoints } from "../domain/text";
 import { getSignedCents } from "../domain/totals";
 import { getNameKey } from "./matchNames";
@@ -13,7 +13,8 @@ function getSignature(record) {
 }
 
 function getImportedSignature(importKey) {
-  return importKey.split("|").slice(2).join("|");
+  const originStart = importKey.indexOf("|") + 1;
+  return importKey.slice(importKey.indexOf("|", originStart) + 1);
 }
 
 /**
@@ -60,12 +61,13 @@ function indexByUnitAndSignature(records, items) {
  * existing record matches at most one item.
  */
 export function findDuplicates(items, existingRecords) {
-  const existingKeys = new Set(existingRecords.map((record) => record.importKey));
   const itemKeys = new Set(items.map((item) => item.record.importKey));
-  const unmatchedRecords = new Set(
-    existingRecords.filter((record) => !itemKeys.has(record.importKey)),
+  const [sameKeyRecords, otherRecords] = partition(existingRecords, (record) =>
+    itemKeys.has(record.importKey),
   );
-  const index = indexByUnitAndSignature(unmatchedRecords, items);
+  const existingKeys = new Set(sameKeyRecords.map((record) => record.importKey));
+  const index = indexByUnitAndSignature(otherRecords, items);
+  const unmatchedRecords = new Set([...index.values()].flat());
 
   function claimMatchingRecord({ record, unit }) {
     const signature = getImportedSignature(record.importKey);

@@ -80,7 +80,7 @@ export function findTables(sheet) {
     if (ownHeading && tables.at(-1)?.headers?.[0] === "" && isFilled(sheetRow.cells[0])) {
       section = ownHeading;
     }
-    const row = { ...sheetRow, sheetName: sheet.name, heading, section };
+    const row = { sheetName: sheet.name, heading, section, ...sheetRow };
     if (ownHeading) skippedRows.push(createSkippedRow(row, "heading"));
     else if (tables.length === 0) skippedRows.push(createSkippedRow(row, "outsideTable"));
     else tables.at(-1).rows.push(row);

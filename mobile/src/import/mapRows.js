@@ -22,6 +22,11 @@ function getNoteLabel({ header }) {
   return header === "" || rankHeader(header, "notes") >= 0 ? "" : `${header.replace(/:$/, "")}: `;
 }
 
+function joinCells(cells) {
+  const text = cells.length === 1 ? getCellText(cells[0]) : cells.map(getCellText).join(" · ");
+  return text.replace(LINE_BREAK_OR_TAB, " ");
+}
+
 /**
  * Sorts the filled cells of each row by `fields[index]`, the field of each column. A word that a
  * keyword column does not recognize is also kept as a note.
@@ -34,6 +39,7 @@ export function mapRows(layout, fields) {
 
   return layout.rows.map((row) => {
     const cellsByField = {};
+    const textByField = {};
     const noteLines = [];
     row.cells.forEach((cell, index) => {
       if (!isFilled(cell)) return;
@@ -49,7 +55,7 @@ export function mapRows(layout, fields) {
       noteLines,
       getCells: (field) => cellsByField[field] ?? [],
       getText: (field) =>
-        cellsByField[field]?.map(getCellText).join(" · ").replace(LINE_BREAK_OR_TAB, " ") ?? "",
+        cellsByField[field] ? (textByField[field] ??= joinCells(cellsByField[field])) : "",
     };
   });
 }

@@ -59,7 +59,7 @@ export function isAmount(cell) {
 
 /** Bank statements mark money received with "CR". */
 export function hasCreditSuffix(cell) {
-  return CREDIT_OR_DEBIT_SUFFIX.exec(cell)?.[2].toLowerCase() === "cr";
+  return typeof cell === "string" && CREDIT_OR_DEBIT_SUFFIX.exec(cell)?.[2].toLowerCase() === "cr";
 }
 
 /** Returns the decimal separator on which all `cells` with one or two decimals agree, or null. */

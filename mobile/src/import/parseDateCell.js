@@ -14,6 +14,7 @@ const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
 const TIME_SUFFIX = /(t|,? (at )?)\d{1,2}:\d\d[\d:.]* ?([ap]m)? ?([a-z]{1,4})? ?([+-][\d:]+)?$/;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th|er)( of)?\b/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
+const NUMERIC_DATE = /^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})$/;
 const DATE_CHARACTERS = /^[a-z\d][a-z\d ,./'’-]+$/;
 
 function parseYear(yearText) {
@@ -46,6 +47,13 @@ function splitDateParts(text) {
   return DATE_CHARACTERS.test(dateText) ? dateText.match(/\d+|[a-z]+/g) : [];
 }
 
+function parseDateParts(first, second, third) {
+  if (/^\d{4}$/.test(first)) return createReadings(buildDate(first, second, third));
+  if (/^[a-z]/.test(first)) return createReadings(buildDate(third, first, second));
+  if (/^[a-z]/.test(second)) return createReadings(buildDate(third, second, first));
+  return createReadings(buildDate(third, first, second), buildDate(third, second, first));
+}
+
 /**
  * Returns the calendar date of a cell under each day and month order, or null when it is no date.
  * The readings are equal when the order does not matter, and one is null when that order is
@@ -57,6 +65,9 @@ function splitDateParts(text) {
  */
 export function parseDateCell(cell, defaultYear) {
   const rawText = String(cell);
+  // Most dates are three numbers, which need none of the normalization below.
+  const numericDate = NUMERIC_DATE.exec(rawText);
+  if (numericDate) return parseDateParts(...numericDate.slice(1));
   if (rawText.length > MAX_DATE_TEXT_LENGTH) return null;
   const text = rawText.normalize("NFKC").toLowerCase().replace(/\s+/g, " ");
 
@@ -65,13 +76,7 @@ export function parseDateCell(cell, defaultYear) {
 
   const parts = splitDateParts(text);
   if (parts.length === 2 && defaultYear) parts.push(defaultYear);
-  if (parts.length !== 3) return null;
-
-  const [first, second, third] = parts;
-  if (/^\d{4}$/.test(first)) return createReadings(buildDate(first, second, third));
-  if (/^[a-z]/.test(first)) return createReadings(buildDate(third, first, second));
-  if (/^[a-z]/.test(second)) return createReadings(buildDate(third, second, first));
-  return createReadings(buildDate(third, first, second), buildDate(third, second, first));
+  return parts.length === 3 ? parseDateParts(...parts) : null;
 }
 
 /** Unlike `parseDateCell`, rejects a bare number, which is a date only in a date column. */

@@ -31,6 +31,7 @@ export const parseDirection = createKeywordParser([
   ["out", /^(debit|dr|d|expenses?|withdrawal|out|check|purchase)$/i],
 ]);
 
-export const parseCategory = createKeywordParser(
-  CATEGORIES.map((category) => [category, new RegExp(`^${category}$`, "i")]),
-);
+export function parseCategory(cell) {
+  const category = String(cell).toLowerCase();
+  return CATEGORIES.includes(category) ? category : null;
+}

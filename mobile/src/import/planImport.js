@@ -48,10 +48,10 @@ function createItems({ spreadsheet, entries, getDate, getUnit, choices, existing
   return entries.map((entry, index) => {
     const { fields, expenseCents, unitName, propertyName, row } = entry;
     const record = {
-      ...fields,
       date: getDate(entry),
       costCents: Math.abs(expenseCents),
       isRefund: expenseCents < 0,
+      ...fields,
     };
     // The same row with no unit in another file may be for another unit, so its origin is the file.
     const origin =

@@ -1,5 +1,5 @@
 // An entry is a readable row, before the choices that can change its date, sign and unit.
-import { memoize, sumBy, uniq } from "es-toolkit";
+import { isString, memoize, sumBy, uniq } from "es-toolkit";
 import { getCellText, isFilled } from "./cells";
 import { rankHeader } from "./headerNames";
 import { mapRows } from "./mapRows";
@@ -97,7 +97,9 @@ function readEntry(mappedRow, { languageTag, decimalSeparator, getSourceCategory
 
 function listCurrencyMarks(layout, moneyCells) {
   const currencyColumn = layout.columns.find(({ header }) => rankHeader(header, "currency") >= 0);
-  const symbols = moneyCells.flatMap((cell) => CURRENCY_SYMBOL.exec(cell)?.[0] ?? []);
+  const symbols = moneyCells
+    .filter(isString)
+    .flatMap((cell) => CURRENCY_SYMBOL.exec(cell)?.[0] ?? []);
   return uniq([...symbols, ...(currencyColumn?.values.map(getCellText) ?? [])]);
 }
 

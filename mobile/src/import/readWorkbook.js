@@ -1,9 +1,10 @@
 import { mapValues, pickBy } from "es-toolkit";
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
 import { isFilled, normalizeCellText, normalizeLineBreaks } from "./cells";
 import { assertColumnCount, assertReadRowCount, assertUnpackedSize } from "./fileLimits";
 import { ImportFileError } from "./ImportFileError";
+import { packParts } from "./packParts";
 import { joinSheets, splitWorksheets } from "./splitWorksheets";
 
 const MAX_GRID_CELL_COUNT = 10_000_000;
@@ -64,8 +65,7 @@ function repackWorkbook(bytes) {
     ...decodeParts("workbook.xml"),
     ...mapValues(worksheetXmls, convertErrorCellsToText),
   });
-  // read-excel-file inflates a large part in a Worker, which Hermes lacks, so none is compressed.
-  return zipSync({ ...parts, ...mapValues(xmls, (xml) => strToU8(xml)) }, { level: 0 });
+  return packParts({ ...parts, ...mapValues(xmls, (xml) => strToU8(xml)) });
 }
 
 function toCell(value) {

@@ -29,7 +29,7 @@ function applyExpenseSign(entry, sign) {
   const isStatementCredit = sign === "negative" || entry.creditCents > 0;
   const isIncome = expenseCents < 0 && isStatementCredit && !entry.mentionsRefund;
   const sourceCategory = isIncome ? getIncomeCategory(entry.sourceCategory) : entry.sourceCategory;
-  return { ...entry, expenseCents, sourceCategory };
+  return { expenseCents, ...entry, sourceCategory };
 }
 
 /**

@@ -7,28 +7,39 @@ const WORKBOOK_PATH = "xl/workbook.xml";
 const RELATIONSHIPS_PATH = "xl/_rels/workbook.xml.rels";
 const ANY_TAG = /<(?:"[^"<]*"|'[^'<]*'|[^"'<>])*>/g;
 const ROW_TAG = /<(?:\w+:)?row[\s>]/g;
-const ROW_NUMBER = /(<(?:\w+:)?(?:row|c)\s[^<>]*?\br=["'][A-Z]*)(\d+)/g;
+// The lookahead captures the row's number, from its own `r` attribute or else its first cell's.
+const NUMBERED_ROW_TAG =
+  /(<(?:\w+:)?row)\b(?=[^<>]*?(?:>\s*<(?:\w+:)?c\s[^<>]*?)?\br=["'][A-Z]*(\d+))[^<>/]*/g;
 const SHEET_DATA_END_TAG = /<\/(?:\w+:)?sheetData>/;
 const RELATIONSHIP_REFERENCE = /:id=["'](.*?)["']/;
 // A spreadsheet program allows no brackets in a sheet name.
 const SEGMENT_NAME = /^(?:\[\+(\d+)\])?(.*)$/s;
 
-/** Returns a worksheet of `rowsXml`, renumbered from 1, and the number of rows before them. */
+/**
+ * Returns a worksheet of `rowsXml`, renumbered from 1, and the number of rows before them. Cells
+ * keep their addresses, since read-excel-file positions a row by its `r` attribute alone.
+ */
 function createSegment(rowsXml) {
   let rowOffset;
-  const renumberedXml = rowsXml.replace(ROW_NUMBER, (_, prefix, rowNumber) => {
+  const renumberedXml = rowsXml.replace(NUMBERED_ROW_TAG, (_, tagStart, rowNumber) => {
     rowOffset ??= rowNumber - 1;
-    return prefix + (rowNumber - rowOffset);
+    return `${tagStart} r="${rowNumber - rowOffset}"`;
   });
   const xml = `<worksheet><sheetData>${renumberedXml}</sheetData></worksheet>`;
   return { xml, rowOffset: rowOffset ?? 0 };
 }
 
+/** Returns the offset of the first row that is too far from `segmentOffset`, or undefined. */
+function findNextSegment(xml, segmentOffset) {
+  ROW_TAG.lastIndex = segmentOffset + SEGMENT_LENGTH;
+  return ROW_TAG.exec(xml)?.index;
+}
+
 /** Returns `xml` with only its first rows, and the other rows as segments. */
 function splitRows(xml) {
   const offsets = [];
-  for (const { index } of xml.matchAll(ROW_TAG)) {
-    if (index - (offsets.at(-1) ?? 0) > SEGMENT_LENGTH) offsets.push(index);
+  for (let offset = findNextSegment(xml, 0); offset; offset = findNextSegment(xml, offset)) {
+    offsets.push(offset);
   }
   if (offsets.length === 0) return { firstXml: xml, segments: [] };
 

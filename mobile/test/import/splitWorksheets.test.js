@@ -1,5 +1,5 @@
 import { mapValues, range } from "es-toolkit";
-import { strFromU8, unzipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { readWorkbook } from "../../src/import/readWorkbook";
 import { splitWorksheets } from "../../src/import/splitWorksheets";
 import { createWorkbook } from "./importHarness";
@@ -30,4 +30,15 @@ test("keeps the names, order and row numbers of split worksheets", async () => {
     { name: LONG_SHEET_NAME, rows },
     { name: "Last", rows },
   ]);
+});
+
+test.each([
+  ["no r attribute", (xml) => xml.replace(/<row r="\d+"/g, "<row")],
+  ["other attributes", (xml) => xml.replace(/<row (r="\d+")/g, '<row spans="1:10" $1 ht="15"')],
+  ["a namespace prefix", (xml) => xml.replace(/<(\/?)(row|c|v)\b/g, "<$1x:$2")],
+])("keeps the numbers of split rows that have %s", async (_, rewriteXml) => {
+  const workbook = await createLongWorkbook();
+  const parts = mapValues(unzipSync(workbook), (part) => strToU8(rewriteXml(strFromU8(part))));
+
+  expect(await readWorkbook(zipSync(parts))).toEqual(await readWorkbook(workbook));
 });
