@@ -1,5 +1,8 @@
+import asyncio
+
 import pytest
 
+from mendbook.controllers import row_writes
 from tests.support.concurrency import run_in_parallel
 from tests.support.responses import get_error
 from tests.support.rows import (
@@ -8,6 +11,7 @@ from tests.support.rows import (
     LATER,
     OPTIONAL_LINKS,
     build_row,
+    build_tombstone,
     create_id,
     edit_row,
 )
@@ -177,3 +181,16 @@ def test_two_accounts_can_use_the_same_id(server, phone, unit):
 
 def test_parent_in_another_account_is_reported_as_missing(server, record):
     assert get_error(server.sign_in().send_row("records", record)) == (409, "parent_missing")
+
+
+def test_row_deleted_between_the_read_and_the_write_stays_deleted(phone, record, monkeypatch):
+    store_rows = row_writes.store_rows
+
+    async def delete_then_store_rows(*arguments):
+        await asyncio.to_thread(phone.delete_row, "records", record)
+        return await store_rows(*arguments)
+
+    monkeypatch.setattr(row_writes, "store_rows", delete_then_store_rows)
+    edit = edit_row(record, "2030-01-01T00:00:00.000Z", title="Edited")
+
+    assert phone.put_row("records", edit) == build_tombstone(record)

@@ -46,7 +46,7 @@ def validate_row(schema: type[RowInput], body: Any) -> Row:
     if not isinstance(body, dict) or body.get("id") is None:
         raise ValidationFailedError({"id": "Field required"})
     try:
-        return schema.model_validate(body).model_dump(mode="json")
+        return schema.model_validate(body).model_dump()
     except ValidationError as error:
         fields = {str(item["loc"][0]): item["msg"] for item in error.errors()}
         raise ValidationFailedError(fields) from None

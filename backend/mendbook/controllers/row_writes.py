@@ -1,6 +1,7 @@
 """Merges and stores rows. One PUT and a full batch take the same few statements."""
 
 from collections import defaultdict
+from contextlib import suppress
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -10,14 +11,24 @@ from mendbook.controllers.field_merge import merge_row
 from mendbook.controllers.references import resolve_references
 from mendbook.database.collections import REFERENCES, Row, is_tombstone
 from mendbook.database.connections import Database
-from mendbook.database.revisions import reserve_revisions
-from mendbook.database.row_store import IdsByCollection, RowIndex, count_rows, load_rows, store_rows
+from mendbook.database.revisions import lock_account
+from mendbook.database.row_store import (
+    IdsByCollection,
+    RowIndex,
+    count_rows,
+    load_snapshot,
+    store_rows,
+)
 from mendbook.errors import ApiError, LimitExceededError, ValidationFailedError
 from mendbook.limits import MAX_ROW_COUNTS
 from mendbook.schemas.rows import RowInput
 
 # A row in its wire format, and the schema that has validated it.
 IncomingRow = tuple[type[RowInput], Row]
+
+
+class WriteConflictError(Exception):
+    """Another writer changed the account between a read and the write that depends on it."""
 
 
 @dataclass
@@ -50,9 +61,9 @@ class WriteBatch:
 
 
 async def put_row(database: Database, owner_id: UUID, row_id: UUID, row_input: RowInput) -> Row:
-    if row_input.id not in (None, row_id):
+    if row_input.id not in (None, str(row_id)):
         raise ValidationFailedError({"id": f"{row_input.id} differs from {row_id} in the path"})
-    row = row_input.model_dump(mode="json") | {"id": str(row_id)}
+    row = row_input.model_dump() | {"id": str(row_id)}
     [outcome] = await write_rows(database, owner_id, [(type(row_input), row)])
     if isinstance(outcome, ApiError):
         raise outcome
@@ -65,28 +76,35 @@ async def write_rows(
     """Return the stored row or the error of each input. Parents must precede their children."""
     if not incoming_rows:
         return []
-    ids = collect_row_and_parent_ids(incoming_rows)
-    collections = {schema.collection for schema, _row in incoming_rows}
-
+    # An account rarely has two writers, so the first attempt saves a transaction's round trips.
+    with suppress(WriteConflictError):
+        async with database.connect() as connection:
+            return await merge_and_store_rows(connection, owner_id, incoming_rows)
     async with database.begin() as connection:
-        revisions = await reserve_revisions(connection, owner_id, len(incoming_rows))
-        batch = WriteBatch(
-            await load_rows(connection, owner_id, ids),
-            await count_rows_near_limit(connection, owner_id, collections, revisions.stop - 1),
-        )
-        outcomes: list[Row | ApiError] = []
-        for schema, row in incoming_rows:
-            try:
-                outcomes.append(batch.apply_row(schema, row))
-            except ApiError as error:
-                outcomes.append(error)
+        await lock_account(connection, owner_id)
+        return await merge_and_store_rows(connection, owner_id, incoming_rows)
 
-        unused_revisions = iter(revisions)
-        for collection, rows in batch.changed_rows.items():
-            await store_rows(connection, owner_id, collection, rows.values(), unused_revisions)
-        if not batch.changed_rows:
-            # Cancels the signal, which would make a client resend its rejected rows in a loop.
-            await connection.rollback()
+
+async def merge_and_store_rows(
+    connection: AsyncConnection, owner_id: UUID, incoming_rows: list[IncomingRow]
+) -> list[Row | ApiError]:
+    snapshot = await load_snapshot(connection, owner_id, collect_row_and_parent_ids(incoming_rows))
+    collections = {schema.collection for schema, _row in incoming_rows}
+    last_revision = snapshot.revision + len(incoming_rows)
+    batch = WriteBatch(
+        snapshot.rows, await count_rows_near_limit(connection, owner_id, collections, last_revision)
+    )
+    outcomes: list[Row | ApiError] = []
+    for schema, row in incoming_rows:
+        try:
+            outcomes.append(batch.apply_row(schema, row))
+        except ApiError as error:
+            outcomes.append(error)
+
+    # A signal without a change would make a client resend its rejected rows in a loop.
+    changed_rows = {name: rows.values() for name, rows in batch.changed_rows.items()}
+    if changed_rows and not await store_rows(connection, owner_id, snapshot.revision, changed_rows):
+        raise WriteConflictError(f"The account is no longer at revision={snapshot.revision}")
     return outcomes
 
 

@@ -8,17 +8,21 @@ from typing import Any
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import (
+    CTE,
     JSON,
+    BigInteger,
     Column,
     ColumnElement,
     DateTime,
     Insert,
     Select,
     Table,
+    Text,
     Uuid,
     bindparam,
     column,
     func,
+    literal_column,
     select,
     true,
 )
@@ -26,17 +30,25 @@ from sqlalchemy.dialects.postgresql import insert
 
 from mendbook.database.models import tombstones
 
-# The format of JavaScript's Date.prototype.toISOString.
-INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+# Constants are SQL literals, because each execution converts and sends every parameter.
+# The format is that of JavaScript's Date.prototype.toISOString.
+INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
+UTC_ZONE = literal_column("'UTC'", Text)
+TOMBSTONE_JSON = func.json_build_object(
+    literal_column("'id'"), tombstones.c.id, literal_column("'deleted'"), true(), type_=JSON
+)
 
 OWNER_ID = bindparam("owner_id", type_=Uuid)
+
+
+def list_wire_columns(table: Table) -> list[Column[Any]]:
+    return [item for item in table.columns if item.name not in ("owner_id", "revision")]
 
 
 def select_row_json(table: Table) -> Select[Any]:
     wire_columns = [
         format_column(table_column).label(to_camel(table_column.name))
-        for table_column in table.columns
-        if table_column.name not in ("owner_id", "revision")
+        for table_column in list_wire_columns(table)
     ]
     wire_row = select(*wire_columns).correlate(table).lateral()
     return (
@@ -47,28 +59,36 @@ def select_row_json(table: Table) -> Select[Any]:
 
 
 def select_tombstone_json(collection: str) -> Select[Any]:
-    tombstone = func.json_build_object("id", tombstones.c.id, "deleted", true(), type_=JSON)
-    return select(tombstone.label("row_json")).where(
+    return select(TOMBSTONE_JSON.label("row_json")).where(
         tombstones.c.owner_id == OWNER_ID, tombstones.c.collection == collection
     )
 
 
 def format_column(table_column: Column[Any]) -> ColumnElement[Any]:
     if isinstance(table_column.type, DateTime):
-        return func.to_char(func.timezone("UTC", table_column), INSTANT_FORMAT)
+        return func.to_char(func.timezone(UTC_ZONE, table_column), INSTANT_FORMAT)
     return table_column
 
 
-def build_upsert(table: Table) -> Insert:
-    """Build a statement that stores `rows`, a JSON array of wire rows that have a `revision`."""
-    names = [item.name for item in table.columns if item.name != "owner_id"]
+def build_upsert(table: Table, account: CTE) -> Insert:
+    """Build a statement that stores rows for `account`, or nothing when `account` is empty.
+
+    The parameter named after `table` is a JSON array of wire rows. They take consecutive revisions
+    after the parameter `<table>_base_revision`.
+    """
+    names = [item.name for item in list_wire_columns(table)]
+    fields = (column(to_camel(name), table.c[name].type) for name in names)
     source = (
-        func.json_to_recordset(bindparam("rows", type_=JSON))
-        .table_valued(*(column(to_camel(name), table.c[name].type) for name in names))
+        func.json_to_recordset(bindparam(table.name, type_=JSON))
+        .table_valued(*fields)
         .render_derived(with_types=True)
     )
-    statement = insert(table).from_select(["owner_id", *names], select(OWNER_ID, source))
+    revision = bindparam(f"{table.name}_base_revision", type_=BigInteger) + func.row_number().over()
+    rows = select(account.c.id, revision, source).join_from(account, source, true())
+    statement = insert(table).from_select(["owner_id", "revision", *names], rows)
     return statement.on_conflict_do_update(
         constraint=table.primary_key,
-        set_={name: statement.excluded[name] for name in names if not table.c[name].primary_key},
+        set_={
+            item: statement.excluded[item.name] for item in table.columns if not item.primary_key
+        },
     )

@@ -1,6 +1,7 @@
 """Set-based reads and writes of synced rows."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Collection, Mapping
+from dataclasses import dataclass
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -21,16 +22,30 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from mendbook.database.collections import TABLES, Reference, Row
-from mendbook.database.models import tombstones
-from mendbook.database.revisions import reserve_revisions
-from mendbook.database.row_json import build_upsert, select_row_json, select_tombstone_json
+from mendbook.database.models import metadata, tombstones, users
+from mendbook.database.revisions import ADVANCE_REVISION, lock_account
+from mendbook.database.row_json import (
+    OWNER_ID,
+    build_upsert,
+    select_row_json,
+    select_tombstone_json,
+)
+from mendbook.errors import AccountDeletedError
 
 IdsByCollection = dict[str, set[str]]
 # Rows and tombstones by collection, then by id.
 RowIndex = dict[str, dict[str, Row]]
 
 ID_ARRAY = ARRAY(Uuid(as_uuid=False))
-UPSERTS = {table.name: build_upsert(table) for table in (*TABLES.values(), tombstones)}
+ACCOUNT_REVISION = select(users.c.revision).where(users.c.id == OWNER_ID).label("revision")
+
+
+@dataclass(frozen=True)
+class Snapshot:
+    """Some of an account's rows, as they were at `revision`."""
+
+    revision: int
+    rows: RowIndex
 
 
 def select_by_ids(collection: str) -> Select[Any]:
@@ -51,13 +66,22 @@ def select_by_ids(collection: str) -> Select[Any]:
 
 @cache
 def build_lookup(collections: frozenset[str]) -> Executable:
-    return select(*(select_by_ids(name).label(name) for name in collections))
+    return select(ACCOUNT_REVISION, *(select_by_ids(name).label(name) for name in collections))
+
+
+async def load_snapshot(
+    connection: AsyncConnection, owner_id: UUID, ids: IdsByCollection
+) -> Snapshot:
+    result = await connection.execute(build_lookup(frozenset(ids)), {"owner_id": owner_id, **ids})
+    columns = result.mappings().one()
+    if columns["revision"] is None:
+        raise AccountDeletedError
+    rows = {name: {row["id"]: row for row in columns.get(name) or () if row} for name in TABLES}
+    return Snapshot(columns["revision"], rows)
 
 
 async def load_rows(connection: AsyncConnection, owner_id: UUID, ids: IdsByCollection) -> RowIndex:
-    result = await connection.execute(build_lookup(frozenset(ids)), {"owner_id": owner_id, **ids})
-    found_rows = result.mappings().one()
-    return {name: {row["id"]: row for row in found_rows.get(name) or () if row} for name in TABLES}
+    return (await load_snapshot(connection, owner_id, ids)).rows
 
 
 async def load_row(
@@ -82,22 +106,35 @@ async def count_rows(connection: AsyncConnection, owner_id: UUID, collection: st
     return (await connection.execute(statement)).scalar_one()
 
 
+@cache
+def build_write(table_names: frozenset[str]) -> Executable:
+    account = ADVANCE_REVISION.cte("account")
+    upserts = (build_upsert(metadata.tables[name], account).cte() for name in table_names)
+    return select(account.c.id).add_cte(*upserts)
+
+
 async def store_rows(
     connection: AsyncConnection,
     owner_id: UUID,
-    table_name: str,
-    rows: Iterable[Row],
-    revisions: Iterator[int],
-) -> None:
-    """Insert or replace `rows`, giving each the next of `revisions`."""
-    revised_rows = [{**row, "revision": next(revisions)} for row in rows]
-    if revised_rows:
-        await connection.execute(UPSERTS[table_name], {"owner_id": owner_id, "rows": revised_rows})
+    base_revision: int,
+    rows_by_table: Mapping[str, Collection[Row]],
+) -> bool:
+    """In one statement, store rows under new revisions and signal the account's clients on commit.
+
+    Return False, and store nothing, when the account is no longer at `base_revision`.
+    """
+    parameters: dict[str, Any] = {"owner_id": owner_id, "base_revision": base_revision}
+    last_revision = base_revision
+    for table_name, rows in rows_by_table.items():
+        parameters |= {table_name: list(rows), f"{table_name}_base_revision": last_revision}
+        last_revision += len(rows)
+    parameters["last_revision"] = last_revision
+    return await connection.scalar(build_write(frozenset(rows_by_table)), parameters) is not None
 
 
 async def publish_rows(
     connection: AsyncConnection, owner_id: UUID, table_name: str, rows: list[Row]
 ) -> None:
-    """Store `rows` under new revisions, and signal the account's clients on commit."""
-    revisions = await reserve_revisions(connection, owner_id, len(rows))
-    await store_rows(connection, owner_id, table_name, rows, iter(revisions))
+    """Lock the account and store `rows`. `connection` must be in a transaction."""
+    revision = await lock_account(connection, owner_id)
+    await store_rows(connection, owner_id, revision, {table_name: rows})

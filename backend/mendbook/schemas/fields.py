@@ -5,13 +5,14 @@ import string
 from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from mendbook import limits
 
 # The output of format_instant, which is also what a phone sends.
 NORMALIZED_INSTANT_PATTERN = re.compile(r"\d{4}-\d\d-\d\dT(?!24)\d\d:\d\d:\d\d\.\d{3}Z", re.ASCII)
+UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
 
 
 class ApiModel(BaseModel):
@@ -31,6 +32,7 @@ def normalize_instant(text: str) -> str:
     instant = datetime.fromisoformat(text)
     if NORMALIZED_INSTANT_PATTERN.fullmatch(text):
         return text
+    reject_nul(text)
     if instant.tzinfo is None:
         raise ValueError("instant must end with Z or a UTC offset")
     try:
@@ -71,12 +73,17 @@ ContractorName = Annotated[ShortText, NOT_BLANK]
 Instant = Annotated[
     str,
     Field(max_length=40, json_schema_extra={"format": "date-time"}),
-    WITHOUT_NUL,
     AfterValidator(normalize_instant),
 ]
 CalendarDate = Annotated[
     str,
     Field(pattern=r"^[0-9]{4}-[0-9]{2}-[0-9]{2}$", json_schema_extra={"format": "date"}),
     AfterValidator(reject_nonexistent_date),
+]
+# A row's ids stay text from the request to the database, so no UUID object is built per id.
+RowId = Annotated[
+    str,
+    StringConstraints(pattern=UUID_PATTERN, to_lower=True),
+    Field(json_schema_extra={"format": "uuid"}),
 ]
 Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$")]

@@ -2,7 +2,6 @@
 
 from functools import cache
 from typing import Any, ClassVar, Literal
-from uuid import UUID
 
 from pydantic import Field, StrictBool, StrictInt, field_validator
 from pydantic.alias_generators import to_camel
@@ -15,6 +14,7 @@ from mendbook.schemas.fields import (
     EmailText,
     Instant,
     Notes,
+    RowId,
     ShortText,
     Title,
     UnitName,
@@ -41,7 +41,7 @@ class ContractorFields(ApiModel):
 
 
 class ReminderFields(ApiModel):
-    unit_id: UUID
+    unit_id: RowId
     title: Title
     template: Literal["air_filter", "lock_battery", "inspection", "custom"] = "custom"
     interval_count: StrictInt = Field(default=1, ge=1, le=limits.MAX_INTERVAL_COUNT)
@@ -53,16 +53,16 @@ class ReminderFields(ApiModel):
 
 
 class RecordFields(ApiModel):
-    unit_id: UUID
+    unit_id: RowId
     title: Title
     date: CalendarDate
     category: Category = "other"
     cost_cents: StrictInt = Field(default=0, ge=0, le=limits.MAX_COST_CENTS)
-    contractor_id: UUID | None = None
+    contractor_id: RowId | None = None
     status: Literal["open", "done"] = "done"
     notes: Notes | None = None
     tax_deductible: StrictBool = True
-    reminder_id: UUID | None = None
+    reminder_id: RowId | None = None
     expense_type: Literal["repair", "maintenance", "supplies", "improvement"] = "repair"
     is_refund: StrictBool = False
     import_key: ShortText | None = None
@@ -71,7 +71,7 @@ class RecordFields(ApiModel):
 class RowInput(ApiModel):
     collection: ClassVar[str]
 
-    id: UUID | None = Field(default=None, description="Required in a batch.")
+    id: RowId | None = Field(default=None, description="Required in a batch.")
     created_at: Instant | None = None
     updated_at: Instant
     field_updated_at: dict[str, Instant] | None = Field(
@@ -110,7 +110,7 @@ class RecordInput(RecordFields, RowInput):
 
 
 class StoredRow(ApiModel):
-    id: UUID
+    id: RowId
     created_at: Instant
     updated_at: Instant
     field_updated_at: dict[str, Instant]
@@ -133,5 +133,5 @@ class Record(RecordFields, StoredRow):
 
 
 class Tombstone(ApiModel):
-    id: UUID
+    id: RowId
     deleted: Literal[True]
