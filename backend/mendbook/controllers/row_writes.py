@@ -15,6 +15,7 @@ from mendbook.database.revisions import lock_account
 from mendbook.database.row_store import (
     IdsByCollection,
     RowIndex,
+    WriteConflictError,
     count_rows,
     load_snapshot,
     store_rows,
@@ -25,10 +26,6 @@ from mendbook.schemas.rows import RowInput
 
 # A row in its wire format, and the schema that has validated it.
 IncomingRow = tuple[type[RowInput], Row]
-
-
-class WriteConflictError(Exception):
-    """Another writer changed the account between a read and the write that depends on it."""
 
 
 @dataclass
@@ -102,9 +99,9 @@ async def merge_and_store_rows(
             outcomes.append(error)
 
     # A signal without a change would make a client resend its rejected rows in a loop.
-    changed_rows = {name: rows.values() for name, rows in batch.changed_rows.items()}
-    if changed_rows and not await store_rows(connection, owner_id, snapshot.revision, changed_rows):
-        raise WriteConflictError(f"The account is no longer at revision={snapshot.revision}")
+    if batch.changed_rows:
+        changed_rows = {name: list(rows.values()) for name, rows in batch.changed_rows.items()}
+        await store_rows(connection, owner_id, snapshot.revision, changed_rows)
     return outcomes
 
 

@@ -1,6 +1,5 @@
 """Set-based reads and writes of synced rows."""
 
-from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from functools import cache
 from typing import Any
@@ -38,6 +37,10 @@ RowIndex = dict[str, dict[str, Row]]
 
 ID_ARRAY = ARRAY(Uuid(as_uuid=False))
 ACCOUNT_REVISION = select(users.c.revision).where(users.c.id == OWNER_ID).label("revision")
+
+
+class WriteConflictError(Exception):
+    """Another writer changed the account between a read and the write that depends on it."""
 
 
 @dataclass(frozen=True)
@@ -117,19 +120,20 @@ async def store_rows(
     connection: AsyncConnection,
     owner_id: UUID,
     base_revision: int,
-    rows_by_table: Mapping[str, Collection[Row]],
-) -> bool:
+    rows_by_table: dict[str, list[Row]],
+) -> None:
     """In one statement, store rows under new revisions and signal the account's clients on commit.
 
-    Return False, and store nothing, when the account is no longer at `base_revision`.
+    Raise WriteConflictError, and store nothing, when the account is no longer at `base_revision`.
     """
     parameters: dict[str, Any] = {"owner_id": owner_id, "base_revision": base_revision}
     last_revision = base_revision
     for table_name, rows in rows_by_table.items():
-        parameters |= {table_name: list(rows), f"{table_name}_base_revision": last_revision}
+        parameters |= {table_name: rows, f"{table_name}_base_revision": last_revision}
         last_revision += len(rows)
     parameters["last_revision"] = last_revision
-    return await connection.scalar(build_write(frozenset(rows_by_table)), parameters) is not None
+    if await connection.scalar(build_write(frozenset(rows_by_table)), parameters) is None:
+        raise WriteConflictError(f"The account is no longer at base_revision={base_revision}")
 
 
 async def publish_rows(
