@@ -1,10 +1,9 @@
 import { mapValues, pickBy } from "es-toolkit";
-import { strFromU8, strToU8, unzipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
 import { isFilled, normalizeCellText, normalizeLineBreaks } from "./cells";
 import { assertColumnCount, assertReadRowCount, assertUnpackedSize } from "./fileLimits";
 import { ImportFileError } from "./ImportFileError";
-import { packParts } from "./packParts";
 import { joinSheets, splitWorksheets } from "./splitWorksheets";
 
 const MAX_GRID_CELL_COUNT = 10_000_000;
@@ -65,7 +64,8 @@ function repackWorkbook(bytes) {
     ...decodeParts("workbook.xml"),
     ...mapValues(worksheetXmls, convertErrorCellsToText),
   });
-  return packParts({ ...parts, ...mapValues(xmls, (xml) => strToU8(xml)) });
+  // read-excel-file inflates a large part in a Worker, which Hermes lacks, so none is compressed.
+  return zipSync({ ...parts, ...mapValues(xmls, (xml) => strToU8(xml)) }, { level: 0 });
 }
 
 function toCell(value) {
